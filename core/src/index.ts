@@ -1,0 +1,1 @@
+export { computeStreak } from './streak';
