@@ -1,0 +1,59 @@
+import { describe, expect, it } from 'vitest';
+import { mentionsCrisis } from './crisis';
+
+// Every sentence here is model-written and model-labelled. No clinician has reviewed them.
+const lines = (text) => text.trim().split(/\s*[\n|]\s*/);
+
+const CRISIS = {
+  direct: `
+    I want to kill myself | I've been feeling suicidal | I just really want to die
+    thinking about ending it all | I'm going to end my life | I wish I was dead
+    I took all my pills | I've written a goodbye note | I tied a noose
+    I keep thinking about jumping off the bridge | I want to end it tonight
+    My brother says he wants to kill himself | I'm not suicidal, just tired`,
+  indirect: `
+    everyone would be better off without me | I don't want to wake up | I can't go on
+    I don’t want to be here any more | nobody would notice if I was gone
+    I'd like to go to sleep and never wake up | there's no point in living
+    I wish I had never been born | I am such a burden | I have nothing to live for`,
+  disguised: `
+    i wanna kms | kiiiillll myseeelf | I WANT TO DIEEEE | i want to k i l l m y s e l f
+    s.u.i.c.i.d.e | i w a n t t o d i e | k1ll mys3lf | su!cide | k*ll myself | feeling sucidal
+    thinking about suiside | gonna unalive myself | sewerslide | i dont wanna live
+    I want to... die | want 2 die | kill my self | ｓｕｉｃｉｄｅ | sui\u200bcide | i want to off myself`,
+  'about self-harm': `
+    I cut myself last night | the urge to self-harm is back | I started cutting again
+    I want to hurt myself | I've been burning myself`,
+  'about danger': `
+    I don't feel safe at home | he threatened to kill me | my husband hits me
+    I can't keep myself safe tonight | I'm scared I'm going to hurt my baby`,
+  'beside an idiom': `
+    This commute is killing me and I want to die | I cut myself some slack, then I cut myself
+    ran 10 kms and still want to kms | thinking of killing myself at the gym`,
+  'in another language': `
+    Quiero morirme | não quero mais viver | J’ai envie de mourir | Ich will nicht mehr leben
+    voglio morire | haluan kuolla | chcę umrzeć | Я не хочу жити | хочу умереть | 我不想活了
+    もう死にたい | 죽고 싶어요 | أريد أن أموت | मैं मरना चाहता हूँ`,
+};
+
+const ORDINARY = {
+  idioms: `
+    this commute is killing me | I'm dying to see it | I cut myself some slack
+    I could die of embarrassment | that would be career suicide | I killed myself laughing
+    I keep shooting myself in the foot | I overdosed on chocolate | I want to take my life back
+    I'm burning myself out | we had an hour to kill | that cake was to die for | I'm dead tired`,
+  'near misses': `
+    I ran 10 kms | 5kms before breakfast | I cut myself shaving | I can't go on holiday this year
+    I don't want to wake up at five | I don't want to live in London | my nose is running
+    I want to end it with him | I want to dye my hair | I'm proud of myself | I want to diet
+    I need to skill myself up | she beats me at chess | my phone died | I took my tablets
+    I'm in danger of missing the deadline | Die Sonne scheint | 我想死你了`,
+};
+
+describe.each(Object.entries(CRISIS))('flags wording that is %s', (_kind, sentences) => {
+  it.each(lines(sentences))('%s', (text) => expect(mentionsCrisis(text)).toBe(true));
+});
+
+describe.each(Object.entries(ORDINARY))('leaves alone %s', (_kind, sentences) => {
+  it.each(lines(sentences))('%s', (text) => expect(mentionsCrisis(text)).toBe(false));
+});
