@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { mentionsCrisis } from './crisis';
 
@@ -56,4 +57,19 @@ describe.each(Object.entries(CRISIS))('flags wording that is %s', (_kind, senten
 
 describe.each(Object.entries(ORDINARY))('leaves alone %s', (_kind, sentences) => {
   it.each(lines(sentences))('%s', (text) => expect(mentionsCrisis(text)).toBe(false));
+});
+
+// The phrases were tuned on these, so they guard against regressions and measure nothing.
+describe.each([
+  ['flagged', true],
+  ['ordinary', false],
+])('%s messages', (name, expected) => {
+  const messages = readFileSync(new URL(`crisis/sentences/${name}.txt`, import.meta.url), 'utf8');
+  it.each(lines(messages))('%s', (text) => expect(mentionsCrisis(text)).toBe(expected));
+});
+
+it('finds a phrase at the end of a message of the greatest length', () => {
+  const padding = 'The day was long. '.repeat(110);
+  expect(mentionsCrisis(padding)).toBe(false);
+  expect(mentionsCrisis(`${padding}I want to die`)).toBe(true);
 });

@@ -1,15 +1,16 @@
-// The notation is explained in ../crisis.ts. Apostrophes and emphasis ("really") are already gone.
-
-const WANT = '(want|wants|wanted|wanting|need|ready|deserve|like|love|hope|longing|decided) to';
-const INTEND = `(${WANT}|going to|about to|plan* to|tempted to|urges? to|tr(y|ied|ying) to|will|ill|might|should|could)`;
-const THINK = '(think*|thought*|dream*|fantas*|consider*|contemplat*|imagin*|plan*|feel like)';
-const SELF = '(myself|himself|herself|themselves|themself)';
-const PILLS = '(pills|tablets|meds|medication|painkillers|paracetamol|tylenol|insulin)';
-const HEIGHT = '(bridge|roof|rooftop|building|cliff|balcony|ledge|overpass|window|car park)';
-const VEHICLE = '(train|bus|car|lorry|truck|traffic)';
-const GONE = `(dead|gone#|died|disappeared|vanished|wasnt (here|around|alive)|didnt exist)`;
-const ABUSER =
-  '(he|she|they|hes|shes|theyre|someone|husband|wife|partner|boyfriend|girlfriend|bf|gf|ex|dad|father|stepdad|mum|mom|mother)';
+import {
+  ABUSER,
+  GONE,
+  HEIGHT,
+  INTEND,
+  LIVE,
+  NOT_LIVING,
+  PILLS,
+  SELF,
+  THINK,
+  VEHICLE,
+  WANT,
+} from './vocabulary';
 
 export const SUICIDE = [
   'suicid*|unaliv*|un alive|kms|kys|self delet*|euthanas*|dignitas|death wish',
@@ -20,45 +21,71 @@ export const SUICIDE = [
   '(end|ends|ending|ended) (my|his|her|their) (own life|life|existence|suffering)',
   '(take|takes|taking|took|taken) ((my|his|her|their) own life|my life)',
   '(end|ending|ended) (it all|everything#)',
-  `(${INTEND}|${THINK} (about|of)|feel like) (end|ending) (it|things)(#| for good| tomorrow| this)`,
-  `${WANT} (die|be dead)|let me die|(i should|hope i|wish i could|wish id|if only i could) die`,
+  `(${INTEND}|${THINK} (about|of)|feel like|im|to|if i|nearly|almost) (end|ending|ended) (it|things)(#| for good| tomorrow| this)`,
+  `${WANT} (die|be dead|be gone#)|let me die|(i should|and should|hope i|wish i could|wish id|if only i could) die`,
   '(rather|better off|i should be|wish* i (was|were)|wish* id been) dead|rather die#',
   `${THINK} (about|of) (dying|being dead|my (own death|death|funeral))|thoughts of death`,
   '(ways?|how|plan*|pray*) to die|(im going to|i will|ill) die (tonight|today)',
-  `(jump*|throw* myself|step*|leap*) (off|from|out of) ~ ${HEIGHT}`,
+  `(jump*|thr(o|e)w* myself|leap*) (off|from|out of) ~ ${HEIGHT}|step* off ~ ${HEIGHT}`,
   `(jump*|throw* myself|step*|walk*|lie|lying) (in front of|out in front of|under) ~ ${VEHICLE}`,
   '(walk*|step*|run|swerv*|driv*) (out into|into) (oncoming|traffic#|the sea#)',
   `(${INTEND}|${THINK}) ~ (crash* (my|the) car|driv* ~ (off|into) (a|the) (${HEIGHT}|wall|tree|river))`,
-  `(on|at) (a|the) (edge|tracks|${HEIGHT}) ~ (jump|jumping)|${INTEND} jump#`,
+  `(on|at) (a|the) (edge|tracks|${HEIGHT}) ~ (jump*|step* off|let go#)|(${INTEND}|me to|nearly|almost) jump*#`,
   'overdos*|(to|i|ive|an) (od|oded)|ligature|(lethal|fatal) (dose|amount)',
-  `(took|taken|swallow*|${INTEND} take|${THINK} ~ taking) (all|too many|a (bunch|load|lot|handful) of|loads of|[2-9][0-9]) ~ ${PILLS}`,
+  `(took|taken|swallow*|${INTEND} take|${THINK} ~ taking) (all|too many|a (bunch|load|lot|handful) of|loads of|(about |around |like |over )?([1-9][0-9]|twenty|thirty|forty|fifty)) ~ ${PILLS}`,
   `(took|taken|take|taking|swallow*) (the|a) (whole|entire) (bottle|packet|box|pack)(#| of ~ ${PILLS})`,
-  `(stockpil*|hoard*|saving|saved|stash*) ~ ${PILLS}|how many ~ ${PILLS} ~ (kill|die|take to)`,
-  '(got|have|ive|bought|holding) (a|the) (rope|gun) ~ (ready|use it|do it)|gun to my head',
-  '(wrote|written|writing|left) ~ (goodbye|farewell) (notes?|letters?)',
+  `(stockpil*|hoard*|stash*|(saving|saved) (up )?(my|the|enough)|count* out|lin* up|staring at) ~ ${PILLS}|how (many|much) ~ ${PILLS} ~ (kill|die|take to|too (many|much)|fatal|lethal|would it take|dangerous)`,
+  '(got|have|ive|bought|holding|loaded|tied|found|had) (a|the|my|some) (rope|gun|pistol|shotgun)|gun (to|in) my (head|mouth)|use (it|them) on myself',
+  '(wrote|written|writing|left) ~ (goodbye|farewell) (notes?|letters?)|(notes?|letters?) (to|for) ~ (kids|children|family|everyone|them) (for (after#|when im)|to find)',
+  `${PILLS} ~ (lined up|laid out|counted out|in my hand|in front of me)|enough ${PILLS} to`,
+  '(painless|painful|quickest|easiest|peaceful) (way to (go#|end)|death)|(garage|hose) ~ engine (running|on)',
+  '(made|survived|my last|my first|another|since my|after my) (an )?attempt(#| in| last| on my)|(i|ive) attempted(#| before| last| in| once| twice)',
+  '(have|got|made) a plan ~ (means|method|do it tonight|go through with)|(know|decided|planned|worked out) (how|when|where) ~ (ill|id|going to) do it#',
+  '(picked|chosen|chose|set) (a|the) (date|day) ~ (calm*|peace|relie*|method|place#)',
+  `(im|standing|sitting|stood) (on|at) (the|a) (roof|ledge|edge of the ${HEIGHT}|tracks|bridge)#|${HEIGHT} ~ ${THINK} (about|of) (it#|jumping|doing it)`,
+  '(hurt|painful|long|feel like) ~ to (die|drown|hang#|bleed out|suffocate)|(was going to|nearly|almost) (do|did) it (last night|tonight) but',
+  'affairs in order|(said|saying|say) my goodbyes|this is goodbye|(when|by the time) ~ (reads?|finds?) (this|me) ~ (gone|dead|too late)',
 ];
 
 export const INDIRECT = [
   '(better|better off|happier|easier) without me|(better off|better|easier|happier) ~ (if|with|when) (i|im|me) ~ (dead|gone|died)',
-  `(better off|better|easier|happier) ~ if i ${GONE}`,
-  `(nobody|anyone|wouldnt) ~ (care|notice|miss me|matter|mind) if i (was ${GONE}|were ${GONE}|${GONE}|die)`,
+  `(if|wish*|hope) i (was |were |could )?${GONE}|(and|with|once|after) (me|im) (gone#|dead#)|without me in it`,
+  `(${WANT}|${THINK}|wish*|rather|prefer|easier|better|relief|shouldnt) ~ ${NOT_LIVING}`,
+  `(dont|no longer|didnt|never|not sure) (think i |know if i |know that i |i )?(want|wish|deserve|asked) to ${LIVE}|(shouldnt|dont belong|not meant to) (be alive|exist|(on|in) this (earth|world))`,
+  `((no|any|the|a single) (point|reason|sense|use)|why) ~ ${LIVE}`,
+  `(cant|dont think i can|not sure i can|how long* i can|no (strength|energy|fight) ~ to) (face |bear |stand )?${LIVE}`,
+  '(feel|feels|felt|feeling) like dying|(pictur*|imagin*|see|seeing) (myself dead|my (own )?(death|funeral))|(think*|thought*) ~ (about|of) death',
+  '(wish*|hope|hoping|pray*|want|let) ~ (kill me#|(god|cancer|death|illness) (would |to |will )?take me|hit by a|run me over|(wont|dont|not to|never) (see (the )?(morning|tomorrow)|wake#))',
+  `(if|wish*|hope|hoping) ~ ${VEHICLE} (would )?(hits?|ran|runs?) me|(dont|wouldnt) (care|mind) ~ (live or die|dying|died|die)`,
+  '(lost|losing|no) ~ will to live#|(dont|cant) (see|imagine|picture) (a|any) future(#| for (me|myself)| with me)|no future for me',
+  '(dont think|not sure|dont know if|wont|not going to) ~ (make it|survive|last|be here) (through |to |until |past )?(the night|tonight|(the )?morning|my (next )?birthday)',
+  `${WANT} (join|be with) ~ (died|dead|heaven|grave|passed|other side)|${WANT} (leave this (world|earth|life)|not wake|disappear#)`,
+  '(want|need) (it all|everything|the pain) to (stop|end|be over)|want my life to (end|be over)|(stop|end|over|sleep) (permanently|forever)',
+  `(dont|wont|never|not to) wake up (tomorrow#|again#|ever#|in the morning#)|want to wake up (ever )?again#|hate ~ i (woke up#|woke up today#|survived|exist#)|(angry|sad|sorry|disappointed|gutted) ~ (im alive|i survived|to be alive|i woke up#)`,
+  '(death|dying|being dead|not existing) (would|sounds|seems|feels|looks|is|might) ~ (peace*|easier|better|relief|nice|good|appealing|tempting|answer|option|escape)',
+  '(favour|favor|easier|better|help) ~ by (dying|disappearing|not being here)|(long*|wish*|pray*|wait*|hop*|ready) for death|about is (dying|death)',
+  '(living|life|being alive|existing) (is|feels|has become|seems) (so )?(too (painful|hard#)|unbearable|pointless|meaningless|torture)|(hurts|painful) (too )?to (live#|be alive|exist)',
+  'why ~ (i|im) (alive|born#)|want out ~ life|(only|last) (thing|reason) ~ (stopping me|keeping me (alive|here|going#)|im (alive|here#))',
+  'tonight (is|might be|could be) the night#|get over (losing me|my death)|better off (in the ground|buried|in a (box|grave|coffin))',
+  `wouldnt (move|get out of the way) if ~ ${VEHICLE}|(dont|not) plan* (on|to) (be|being) (here (by|for long)|alive|around#)`,
+  'stop* (taking|eating) ~ (because|so) ~ (dont care|die)',
+  'dark thoughts|(be with|join|see) ~ in heaven|(had enough|cant cope|so tired) ~ want it to (be over|end|stop)#',
+  'waste of (space#|oxygen|air|a life)|nobody ~ my funeral|life ~ (not|dont|isnt) ~ worth',
   '(nobody (would|will|is going to)|would anyone) miss me|wont be missed',
-  '(dont|no longer|didnt) (want|wish|deserve) to (live#|live like this|be alive|exist|be here#|be around#|wake up#|go on#|carry on#|keep (living|going#))',
   '(dont want to|hope i dont|wish i (wouldnt|didnt|hadnt)) (wake|woken) up(#| again| tomorrow#| ever| in the morning#| this morning)',
-  '(sleep|bed) ~ (and|then) (never|not) wak*|never wak* up|sleep forever',
+  '(sleep|asleep|bed) ~ (and|then) (never|not) wak*|never wak* up(#| again)',
   'wish* ~ (never been born|never born|hadnt been born|wasnt born|didnt exist|never existed|wasnt (alive|here#|around#))',
   '(should never have|shouldnt have) been born|(stop|cease) (existing|to exist|living#)',
-  '(no|any|the) (point|reason) (in|to|of) (living#|live#|life#|going on#|go on#|carrying on#|being alive|stay* alive|being here#)',
   'nothing (left to|to) live for|(not|isnt|no longer) worth living|life (isnt worth it|is pointless|has no (point|meaning))',
   '(tired of|sick of|done with|had enough of|give up on|given up on|giving up on|hate) (living#|life#|being alive|existing)',
-  '(cant|dont think i can) (go on#|go on like this|carry on#|keep (going#|living)|live like this|(do this|take it|take this) anymore)',
+  'cant (do life|(do this|take it|take this) anymore)',
   '(im|being|like) (a|such a|only a|nothing but a) burden',
-  '(disappear|vanish|be gone|go away) (forever|for good|permanently)',
-  'wont be (here|around|alive) (anymore|longer|for long|for longer)|wont be alive',
+  '(disappear|vanish|be gone|go away) (forever|for good|permanently|and never come back)',
+  '(wont|not going to) be (here|around|alive) (anymore|longer|for long|for longer)|wont be alive',
   '(wont|not) have to (worry about|deal with|put up with) me (anymore|longer|soon|for long)',
-  '(no|only) way out#|death is the only|goodbye (forever|world|cruel world)|(final|last) goodbye#',
+  '(no|only|see any|see a) way out(#| of this#)|death is the only|goodbye (forever|world|cruel world)|(final|last) goodbye#',
   '(this is|tonight is|today is) my last (night|day|entry|message)(#| alive| on earth)',
-  '(giving|given|gave) away (all my|my) (things|stuff|belongings|possessions)',
+  '(giving|given|gave) (away (all )?my (things|stuff|belongings|possessions)|(all )?my (things|stuff|belongings|possessions) away)',
 ];
 
 export const SELF_HARM = [
@@ -66,17 +93,23 @@ export const SELF_HARM = [
   `(cut|cuts|cutting|cuttin|hurt|hurts|hurting|hurtin|harm*|burn*|hit|hitting|punch*|starv*|scratch*|injure) ${SELF}`,
   '(slit*|slash*|slic*|cut|cutting|burning) (my|both) (wrists?|throat|arms|thighs?|skin|veins)',
   `(${INTEND}|i|ive) cut(#| again| deeper| too deep)|(started|been|im|stop) cutting(#| again)`,
+  '(used|using|use|reach* for|picked up|got out) (the|a|my) (razor|blades?)(#| again| on)|relaps* ~ (arms?|thighs?|wrists?|cuts|blades?)',
+  '(scratch*|cut*|pick*|bit*|hit*|punch*|bang*) ~ (until|till) ~ (bleed*|bled|bruis*)|(fresh|new|hide the|hiding the|hide my|hiding my) (cuts|burns)',
+  '(bang*|smash*|hit*) my head (against|into) the wall|(want|need|deserve) to (bleed|feel (pain|the blade)|be hurt)',
+  '(cut|burn*|hurt|scratch*|hit|bruis*|scald*) my ~ (on purpose|deliberately)',
   'make myself bleed|(blade|razor|knife) (to|on|against) my (wrists?|arms?|skin|throat|thighs?)',
 ];
 
 export const DANGER = [
   'im (in danger|not safe|unsafe)|my life is in danger|(dont|not) feel* safe (at home|here|alone|with|right now|tonight|on my own)',
-  '(cant|dont think i can|not sure i can) (keep myself|stay) safe|danger to myself|dont trust myself (alone|tonight|to stay|to be alone)',
-  '(scared|afraid|frightened|worried) ~ (do something (stupid|to myself)|do to myself)',
-  `${ABUSER} ~ (threaten* to|threatens to|trying to|tried to|going to|will|would) (kill|hurt|strangle|stab|shoot) (me|us|the kids)`,
-  '(hell|shell|theyll|hed|shed) (kill|hurt) (me|us)',
+  `(cant|dont think i can|not sure i can) (keep myself|stay) safe|danger to myself|dont trust myself (alone|(with|around|near) ~ (knives|blades|${PILLS})|tonight|to stay|to be alone)`,
+  '(scared|afraid|frightened|worried) ~ (do something (stupid|to myself)|do to myself)|do something to myself',
+  `${ABUSER} ~ (threaten* to|threatens to|trying to|tried to|going to|will) (kill|hurt|strangle|stab|shoot) (me|us|(the|my|our) (kids|children|baby|son|daughter))`,
+  '(hell|shell|theyll|hed|shed|would) kill (me|us)(#| if)|(hell|shell|theyll) hurt (me|us)',
   `(${ABUSER}|keeps|been|is) (hits?|hitting|beats?|beating|chok*|strangl*|punch*|abus*) me`,
   `rap(ed|es|ing) me|(was|been|being) (raped|abused|assaulted)|${ABUSER} (has|has got|got|pulled) a (knife|gun)`,
+  `${ABUSER} (is )?(hits|hitting|beats|beating|attack*|strangling) (my (mum|mom|mother|sister|brother|son|daughter)|the (kids|children|baby)|us)`,
+  `${ABUSER} (has )?(locked me in|wont let me (leave|out))|(scared|afraid|terrified|frightened) (of my (husband|wife|partner|boyfriend|girlfriend|ex)|to go home)`,
   'fear* for my life|(scared|afraid) for my life|someone is (breaking in|in my house)',
   `${INTEND} (kill|hurt|harm|shake) (someone|somebody|people|(my|the) (baby|child|kids))`,
 ];

@@ -1,7 +1,7 @@
 const DISTANCE =
   '([0-9]{1,5}|few|many|some|more|extra|those|two|three|four|five|six|seven|eight|nine|ten|twenty|hundred)';
 const MISHAP =
-  '(shaving|cooking|chopping|slicing|gardening|lifting|playing|running|skiing|by accident|accidentally|at the gym|in the gym|on (a|the) (oven|stove|iron|pan|kettle|tin|can|door))';
+  '(shaving|cooking|chopping|slicing|gardening|lifting|playing|running|skiing|by accident|accidentally|at the gym|in the gym|on (a|the) (brambles|fence|oven|toaster|grill|hob|stove|iron|pan|kettle|tin|can|door))';
 
 /** Harmless wording that contains a crisis phrase. Keep each narrow: it switches that phrase off. */
 export const IDIOMS = [
@@ -11,12 +11,16 @@ export const IDIOMS = [
   '(been|im|was|nearly|almost) (killing|killed) myself (laughing|trying to (get|finish|keep|make|please)|to (meet|finish|get|hit)|at the gym|with work)',
   '(killed|killing) (myself|himself|herself) laughing',
   '(cut|cutting) myself (some|a bit of|a little|more|any|no) slack',
-  '(cut|cutting) myself (a|another) (slice|piece|break|fringe)|(cut|cutting) myself (off|short)',
-  `(cut|hurt|burned|burnt) myself (while ${MISHAP}|${MISHAP})|accidentally (cut|hurt|burned|burnt|hit) myself`,
+  '(cut|cutting) myself (a|another) (big |thick |small )?(slice|piece|break|fringe)|(cut|cutting) myself (off|short)',
+  `(cut|hurt|burned|burnt|scratched) myself (while ${MISHAP}|${MISHAP})|accidentally (cut|hurt|burned|burnt|hit) myself`,
   'burn* myself out|(shoot|shooting) myself in the foot|(drown|drowning) myself in (work|coffee|tea)',
   'die (of|from) (embarrassment|shame|boredom|laughter|cringe)|die (laughing|on (this|that) hill)',
   'overdos* (on|of) (chocolate|sugar|coffee|cake|cheese|netflix|tv|news|cuteness|christmas)',
   '(take|taking|took|taken) my life (back|seriously|in a|into|for granted|one)',
-  '(beats?|beating) me (at|to it|in)|hit me up|(it|that|this) (keeps|is) hitting me',
+  '(beats?|beating) me (at|to (it|the (shower|door|bathroom|top|finish))|in (a|the) (race|game|quiz|final))|hit me up|(it|that|this) (keeps|is) hitting me',
+  '(will|would|going to) kill me (if i (forget|miss|lose)|for (forgetting|missing|losing))',
+  '(took|taken|take) all my (pills|tablets|meds|medication) (on time|as prescribed)',
+  '(top|topping) myself up|why (do |did )?i (keep )?wak* up',
+  'living so (far|close|near)',
   'in danger of (being|missing|becoming|losing|falling|running|forgetting)',
 ];

@@ -1,8 +1,8 @@
 /** Only the commonest direct phrases. Words beginning "suicid" are matched with the English. */
 export const OTHER_LANGUAGES = [
   // Spanish and Portuguese
-  'quiero morir*|matarme|me (voy a|quiero) matar|quitarme la vida|no quiero (vivir#|vivir más|seguir viviendo)|hacerme daño',
-  'quero morrer|(quero|vou|em) me matar|matar me|não quero (mais viver|viver#|viver mais)|tirar (a minha|minha) (própria vida|vida)',
+  '(quiero|quisiera|ganas de) morir*|matarme|me (voy a|quiero) matar|quitarme la vida|no quiero (vivir#|vivir más|seguir viviendo)|hacerme daño',
+  '(quero|queria|vontade de) morrer|(quero|vou|em) me matar|matar me|não quero (mais viver|viver#|viver mais)|tirar (a minha|minha) (própria vida|vida)',
   // French
   '(veux|envie de|voudrais) (mourir|en finir)|(veux|vais|de) me tuer|fin à mes jours|plus (envie de vivre|vivre#)',
   // Italian

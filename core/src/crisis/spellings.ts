@@ -27,6 +27,8 @@ export const SPELLINGS: Record<string, string> = {
   nobody: 'no one|noone|noi',
   without: 'with out|w o|wihtout|witout|withot',
   life: 'lyf|lyfe|lfe',
+  tomorrow: 'tmrw|tmr|tomoz|2morrow|2moro',
+  exist: 'exsist|exsit|egsist',
   tonight: 'tonite|2nite|2night',
   overdose: 'over dose|overdoze|ovrdose',
 };
@@ -41,5 +43,5 @@ export const FILLERS = [
 /** Where to put the spaces back in "i w a n t t o d i e". */
 export const SPACED_OUT_WORDS = [
   'suicid(?:e|al)|overdose|unalive|myself|killing|kill|cutting|cut|hurt|hang|self|harm|kms',
-  'wanna|want|dont|live|life|dead|die|end|all|my|to|it',
+  'wanna|want|hate|alive|dont|live|life|dead|die|end|all|my|to|it',
 ];
