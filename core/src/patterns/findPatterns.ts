@@ -2,11 +2,11 @@ import type { Weather } from '../journal/entries';
 import { measureCarryOver } from './carryOver';
 import type { CarryOver } from './carryOver';
 import { kruskalWallisOfRanks } from './kruskalWallis';
-import { canRank, centredRanks, dot, extent, groupBy, sum } from './numbers';
+import { canRank, centredRanks, dot, extent, sum } from './numbers';
 import { takeSamples } from './samples';
 import type { PatternDay, Sample } from './samples';
 import { spearmanOfRanks } from './spearman';
-import { MIN_DAYS, MIN_FACTOR_RANGE, MIN_TAG_DAYS } from './thresholds';
+import { MIN_DAYS, MIN_FACTOR_RANGE } from './thresholds';
 import { judge, untested } from './verdict';
 import type { Tested, Untested } from './verdict';
 
@@ -37,15 +37,8 @@ export function testSky(samples: Sample<number>[]): SkyFinding {
   return judge({ n, effect: rho, pTextbook: p, phi: energy.phi, inflation }, rho * rho, 1);
 }
 
-export function commonTags(samples: Sample<Weather>[]): Weather[] {
-  return [...groupBy(samples, ({ value }) => value)]
-    .filter(([, days]) => days.length >= MIN_TAG_DAYS)
-    .map(([tag]) => tag);
-}
-
-export function testWeather(tagged: Sample<Weather>[]): WeatherFinding {
-  const tags = commonTags(tagged);
-  const samples = tagged.filter(({ value }) => tags.includes(value));
+export function testWeather(samples: Sample<Weather>[]): WeatherFinding {
+  const tags = [...new Set(samples.map(({ value }) => value))];
   const energy = rankEnergy(samples);
   if ('reason' in energy) return energy;
   const n = samples.length;

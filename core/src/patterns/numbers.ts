@@ -36,15 +36,15 @@ export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): M
 
 /** Ranks less their mean. Equal values share the average of their places. */
 export function centredRanks(values: number[]): number[] {
-  const sorted = new Float64Array(values).sort();
-  const rankOf = new Map<number, number>();
+  const order = values.map((_, index) => index).sort((a, b) => values[a]! - values[b]!);
+  const ranks = [...values];
   let first = 0;
-  sorted.forEach((value, last) => {
-    if (sorted[last + 1] === value) return;
-    rankOf.set(value, (first + last - (sorted.length - 1)) / 2);
-    first = last + 1;
+  order.forEach((index, last) => {
+    if (last + 1 < order.length && values[index] === values[order[last + 1]!]) return;
+    const rank = (first + last - (values.length - 1)) / 2;
+    for (; first <= last; first += 1) ranks[order[first]!] = rank;
   });
-  return values.map((value) => rankOf.get(value) ?? 0);
+  return ranks;
 }
 
 /** Whether ranking says anything: every value is a real number, and they are not all the same. */

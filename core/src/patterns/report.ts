@@ -1,0 +1,86 @@
+import type { DateLabel } from '../dates';
+import type { Weather } from '../journal/entries';
+import type { LatitudeHistory } from '../latitude';
+import { dayFactors } from './factors';
+import { testSky, testWeather } from './findPatterns';
+import { takeSamples } from './samples';
+import type { PatternDay, Sample } from './samples';
+import { hourTicks, MOON_TICKS, plotScatter } from './scatter';
+import type { Scatter } from './scatter';
+import { plotWeather } from './tagSpread';
+import type { WeatherPlot } from './tagSpread';
+import type { Strength, Tested, Untested } from './verdict';
+
+export type LoggedDay = { date: DateLabel; energy: number; weather: Weather | null };
+
+/** What would let a card be tested, or null once it has been. */
+export type Lack = Untested['reason'] | 'no_latitude' | null;
+
+/** It carries no figure but its count, so that no screen can tease a near miss. */
+export type QuietCard = { shown: false; n: number; lack: Lack };
+
+export type ShownCard<Plot> = {
+  shown: true;
+  n: number;
+  label: Strength;
+  effect: number;
+  p: number;
+  plot: Plot;
+};
+
+export type SkyCard = QuietCard | ShownCard<Scatter>;
+export type WeatherCard = QuietCard | (ShownCard<WeatherPlot> & { H: number });
+
+/** All that the Patterns tab shows. Its size does not grow with the journal. */
+export type PatternsReport = {
+  loggedDays: number;
+  moon: SkyCard;
+  daylight: SkyCard;
+  weather: WeatherCard;
+  rareTags: Weather[];
+};
+
+function quiet({ n, effect, reason }: Untested | Tested): QuietCard {
+  return { shown: false, n, lack: effect === null ? reason : null };
+}
+
+function shown<Plot>(
+  { n, label, effect, p }: Tested & { shown: true },
+  plot: Plot,
+): ShownCard<Plot> {
+  return { shown: true, n, label, effect, p, plot };
+}
+
+function skyCard(samples: Sample<number>[], ticks: () => number[]): SkyCard {
+  const finding = testSky(samples);
+  return finding.shown ? shown(finding, plotScatter(samples, ticks())) : quiet(finding);
+}
+
+function weatherCard(samples: Sample<Weather>[]): WeatherCard {
+  const finding = testWeather(samples);
+  return finding.shown ? { ...shown(finding, plotWeather(samples)), H: finding.H } : quiet(finding);
+}
+
+export function withFactors(
+  { date, energy, weather }: LoggedDay,
+  latitudes: LatitudeHistory,
+): PatternDay {
+  const { moonIllumination: moon, daylightHours: daylight } = dayFactors(date, latitudes, weather);
+  return { date, energy, weather, moon, daylight };
+}
+
+export function buildReport(log: LoggedDay[], latitudes: LatitudeHistory): PatternsReport {
+  const { moon, daylight, weather, rareTags } = takeSamples(
+    log.map((day) => withFactors(day, latitudes)),
+  );
+  return {
+    loggedDays: log.length,
+    moon: skyCard(moon, () => MOON_TICKS),
+    daylight:
+      latitudes.length === 0
+        ? { shown: false, n: 0, lack: 'no_latitude' }
+        : skyCard(daylight, () => hourTicks(daylight)),
+    weather: weatherCard(weather),
+    rareTags,
+  };
+}
