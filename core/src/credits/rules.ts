@@ -57,14 +57,23 @@ export function debit(wallet: Wallet, hold: Hold): Wallet {
     : wallet;
 }
 
+function isPaid({ refunded, paidThrough }: Subscription, now: number): boolean {
+  return !refunded && now < paidThrough;
+}
+
+export function tierAt(usage: Usage, subscriptions: Subscription[], now: number): Tier {
+  if (subscriptions.some((one) => isPaid(one, now))) return 'pro';
+  return now < usage.trialEndsAt ? 'trial' : 'free';
+}
+
 export function standingAt(plan: Plan, holdings: Holdings, now: number): Standing {
   const { wallet } = holdings;
-  const paid = holdings.subscriptions.filter((one) => !one.refunded && now < one.paidThrough);
+  const paid = holdings.subscriptions.filter((one) => isPaid(one, now));
   const held = holdings.holds.filter(
     (hold) => isLive(hold, now) && costOf(hold) > 0 && hold.date === wallet.creditsResetDate,
   );
   return {
-    tier: paid.length > 0 ? 'pro' : now < wallet.trialEndsAt ? 'trial' : 'free',
+    tier: tierAt(wallet, paid, now),
     trialEndsAt: wallet.trialEndsAt,
     creditsLeft: Math.max(0, plan.dailyCredits - wallet.creditsUsed - held.length),
     creditsResetDate: wallet.creditsResetDate,
