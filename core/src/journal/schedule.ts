@@ -26,9 +26,12 @@ function morningCard({ date, morningStatus }: Day): TodayCard {
   return { part: 'morning', date, state: morningStatus };
 }
 
+export function isEveningOpen(day: Day, now: LocalHour): boolean {
+  return day.morningStatus === 'done' || day.date < now.date || now.hour >= EVENING_OPENS_HOUR;
+}
+
 function eveningCard(day: Day, now: LocalHour): TodayCard {
-  const open =
-    day.morningStatus === 'done' || day.date < now.date || now.hour >= EVENING_OPENS_HOUR;
+  const open = isEveningOpen(day, now);
   return {
     part: 'evening',
     date: day.date,

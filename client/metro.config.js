@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite's web build.
+config.resolver.assetExts.push('wasm');
+
+// A module runs when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withUniwindConfig(config, {
+  cssEntryFile: './src/config/theme.css',
+  dtsFile: './uniwind-types.d.ts',
+});

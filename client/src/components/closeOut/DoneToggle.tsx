@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { Text } from '@/components/ui/Text';
+
+type Props = {
+  label: string;
+  text: string;
+  value: boolean | null;
+  onChange: (value: boolean | null) => void;
+};
+
+export function DoneToggle({ label, text, value, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card className="flex-row flex-wrap items-center">
+      <View className="shrink grow basis-[8rem] gap-0.5">
+        <Text variant="label">{label}</Text>
+        <Text>{text}</Text>
+      </View>
+      <ChoiceGroup
+        label={t('ritual.closeOut.happened', { item: label })}
+        choices={[
+          { value: true, label: t('common.yes') },
+          { value: false, label: t('common.no') },
+        ]}
+        value={value}
+        onChange={onChange}
+        onClear={() => onChange(null)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+import type { Weather } from '@morning/core/journal/entries';
+
+export const WEATHER_ICONS = {
+  sunny: 'sun',
+  partly_cloudy: 'cloud',
+  overcast: 'align-justify',
+  rain: 'cloud-rain',
+  snow: 'cloud-snow',
+} as const satisfies Record<Weather, string>;

@@ -1,0 +1,3 @@
+export function finishSignInPopup(): boolean {
+  return false;
+}

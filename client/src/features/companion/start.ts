@@ -1,0 +1,3 @@
+import type { AppStore } from '@/features/store/store';
+
+export const start: (store: AppStore) => () => void = () => () => {};

@@ -1,0 +1,68 @@
+const RETRY_MS = 2_000;
+
+type Unsaved = { value: unknown; write: () => Promise<unknown> };
+
+// Outside any screen, so that a failing save goes on trying after its flow is left.
+const unsaved = new Map<string, Unsaved>();
+const listeners = new Set<() => void>();
+let writing = false;
+let failing = false;
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+async function flush(): Promise<void> {
+  if (writing) return;
+  writing = true;
+  clearTimeout(retry);
+  const wasFailing = failing;
+  try {
+    while (unsaved.size > 0) {
+      const [key, entry] = unsaved.entries().next().value!;
+      await entry.write();
+      if (unsaved.get(key) === entry) unsaved.delete(key);
+    }
+    failing = false;
+  } catch {
+    failing = true;
+    retry = setTimeout(flush, RETRY_MS);
+  }
+  writing = false;
+  if (failing !== wasFailing) listeners.forEach((listener) => listener());
+}
+
+/** Writes now, or as soon as storage allows. A newer value for the key takes its place. */
+export function autosave(key: string, value: unknown, write: Unsaved['write']): void {
+  // Deleting first puts it last in line, so writes keep their order.
+  unsaved.delete(key);
+  unsaved.set(key, { value, write });
+  void flush();
+}
+
+/** A value that is newer than what storage holds. */
+export function unsavedValue<T>(key: string): T | undefined {
+  return unsaved.get(key)?.value as T | undefined;
+}
+
+/** Runs a write that makes the drafts under a prefix obsolete. If it fails, they are kept. */
+export async function supersede(keyPrefix: string, write: () => Promise<unknown>): Promise<void> {
+  const obsolete = [...unsaved].filter(([key]) => key.startsWith(keyPrefix));
+  obsolete.forEach(([key]) => unsaved.delete(key));
+  try {
+    await write();
+  } catch (error) {
+    obsolete
+      .filter(([key]) => !unsaved.has(key))
+      .forEach(([key, entry]) => unsaved.set(key, entry));
+    throw error;
+  } finally {
+    void flush();
+  }
+}
+
+export function isAutosaveFailing(): boolean {
+  return failing;
+}
+
+export function onAutosaveStatus(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}

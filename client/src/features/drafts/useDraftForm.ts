@@ -1,0 +1,95 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useForm } from 'react-hook-form';
+import type {
+  DefaultValues,
+  FieldErrors,
+  FieldValues,
+  Resolver,
+  UseFormReturn,
+} from 'react-hook-form';
+import { tryWrite } from '@/features/journal/tryWrite';
+import type { Draft } from './draft';
+
+/** The question asked on leaving an edit with unsaved changes. */
+export type LeavePrompt = {
+  open: boolean;
+  save: () => void;
+  discard: () => void;
+  stay: () => void;
+};
+
+export type DraftForm<Values extends FieldValues, Valid> = {
+  form: UseFormReturn<Values, unknown, Valid>;
+  submit: () => void;
+  leavePrompt: LeavePrompt;
+};
+
+/** A form that saves its draft on every change, and leaves the screen once it is committed. */
+export function useDraftForm<Values extends FieldValues, Valid>(
+  draft: Draft<Values, Valid>,
+  resolver: Resolver<Values, unknown, Valid>,
+  onInvalid: (errors: FieldErrors<Values>, form: UseFormReturn<Values, unknown, Valid>) => void,
+): DraftForm<Values, Valid> {
+  const navigation = useNavigation();
+  const form = useForm({
+    defaultValues: draft.initial as DefaultValues<Values>,
+    resolver,
+    shouldFocusError: false,
+  });
+  const [edited, setEdited] = useState(draft.resumed);
+  const [asking, setAsking] = useState(false);
+  const [ended, setEnded] = useState(false);
+  const ending = useRef(false);
+
+  useEffect(() => {
+    let last = JSON.stringify(draft.initial);
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const next = JSON.stringify(values);
+        if (next === last || ending.current) return;
+        last = next;
+        draft.change(JSON.parse(next));
+        if (draft.isEdit) setEdited(true);
+      },
+    });
+  }, [draft, form]);
+
+  usePreventRemove(draft.isEdit && edited && !ended, () => setAsking(true));
+
+  useEffect(() => {
+    if (ended) navigation.goBack();
+  }, [ended, navigation]);
+
+  async function end(write: () => Promise<void>): Promise<void> {
+    if (ending.current) return;
+    ending.current = true;
+    Keyboard.dismiss();
+    if (await tryWrite(write())) return setEnded(true);
+    ending.current = false;
+    draft.change(form.getValues());
+  }
+
+  function submit(): void {
+    setAsking(false);
+    // An untouched entry is not saved again, so its time and revision stay as they were.
+    if (draft.isEdit && !edited) return setEnded(true);
+    void form.handleSubmit(
+      (values) => end(() => draft.commit(values)),
+      (errors) => onInvalid(errors, form),
+    )();
+  }
+
+  function discard(): void {
+    setAsking(false);
+    void end(draft.discard);
+  }
+
+  return {
+    form,
+    submit,
+    leavePrompt: { open: asking, save: submit, discard, stay: () => setAsking(false) },
+  };
+}

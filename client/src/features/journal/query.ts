@@ -1,0 +1,2 @@
+/** What a screen needs of a query. */
+export type Query<T> = { data?: T; error?: unknown; refetch: () => void };

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { morningSchema } from '@morning/core/journal/schemas';
+import type { Morning } from '@morning/core/journal/schemas';
+import { useEffect, useState } from 'react';
+import { get } from 'react-hook-form';
+import type { FieldErrors, FieldPath } from 'react-hook-form';
+import { onBackground } from '@/device/appState';
+import { autosave } from '@/features/drafts/autosave';
+import { useDraftForm } from '@/features/drafts/useDraftForm';
+import type { DraftForm } from '@/features/drafts/useDraftForm';
+import { journal } from '@/storage/journal';
+import { releaseDrafts } from '@/storage/records';
+import type { Place, Ritual } from './openRitual';
+import { STEP_FIELDS, STEPS } from './steps';
+import { stillnessControls } from './stillnessControls';
+import type { StillnessControls } from './stillnessControls';
+
+type RitualFlow = DraftForm<Morning, Morning> & {
+  step: number;
+  goTo: (step: number) => void;
+  stillness: StillnessControls;
+};
+
+const resolver = zodResolver(morningSchema);
+
+function release(): void {
+  // In the autosave line, so that it follows the last keystroke.
+  autosave('release', null, () => journal.run(releaseDrafts));
+}
+
+export function useRitual(ritual: Ritual): RitualFlow {
+  const [place, setPlace] = useState(ritual.place);
+  const [toFocus, setToFocus] = useState<{ name: FieldPath<Morning> }>();
+  const draftForm = useDraftForm(ritual.draft, resolver, showFirstProblem);
+  const { form } = draftForm;
+
+  function move(next: Place): void {
+    setPlace(next);
+    ritual.keepPlace(next);
+  }
+
+  const stillness = stillnessControls(form, place.timerEndsAt, (timerEndsAt) =>
+    move({ ...place, timerEndsAt }),
+  );
+
+  function goTo(step: number): void {
+    stillness.pause();
+    move({ step, timerEndsAt: null });
+  }
+
+  function showFirstProblem(errors: FieldErrors<Morning>): void {
+    for (const [step, stepName] of STEPS.entries()) {
+      const name = STEP_FIELDS[stepName].find((field) => get(errors, field));
+      if (!name) continue;
+      goTo(step);
+      return setToFocus({ name });
+    }
+  }
+
+  useEffect(() => {
+    if (toFocus) form.setFocus(toFocus.name);
+  }, [form, toFocus]);
+
+  useEffect(() => {
+    const stopListening = onBackground(release);
+    return () => {
+      stopListening();
+      release();
+    };
+  }, []);
+
+  return { ...draftForm, step: place.step, goTo, stillness };
+}
