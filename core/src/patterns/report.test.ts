@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { makeEvenings } from '../../../testing/makeJournal';
 import { sum } from './numbers';
-import { buildReport } from './report';
+import { buildReport, withFactors } from './report';
 import { hourTicks, MAX_DOTS } from './scatter';
 
 const end = '2027-01-05';
 const BERLIN = [{ from: null, latitude: 52.5 }];
-const reportOn = (options) => buildReport(makeEvenings({ end, ...options }), BERLIN);
+const reportOf = (log, latitudes) => buildReport(log.map((day) => withFactors(day, latitudes)));
+const reportOn = (options) => reportOf(makeEvenings({ end, ...options }), BERLIN);
 
 test.each(['moon', 'daylight', 'weather'])(
   'a planted %s pattern shows, and no other',
@@ -25,12 +26,12 @@ test('a card that does not pass carries its count and nothing else', () => {
 
 test('a card says what it lacks', () => {
   const untagged = makeEvenings({ days: 30, end }).map((day) => ({ ...day, weather: null }));
-  expect(buildReport(untagged, [])).toMatchObject({
+  expect(reportOf(untagged, [])).toMatchObject({
     loggedDays: 30,
     daylight: { n: 0, lack: 'no_latitude' },
     weather: { n: 0, lack: 'too_few_days' },
   });
-  const equator = buildReport(untagged, [{ from: null, latitude: 0 }]);
+  const equator = reportOf(untagged, [{ from: null, latitude: 0 }]);
   expect(equator.daylight.lack).toBe('constant_factor');
 });
 
@@ -45,7 +46,7 @@ describe('the scatter', () => {
 
   test('moves stacked days apart, but never towards another level', () => {
     const log = makeEvenings({ days: 100, end, pattern: 'moon' });
-    const { dots } = buildReport(log, []).moon.plot;
+    const { dots } = reportOf(log, []).moon.plot;
     expect(new Set(dots.map(({ x, y }) => `${x.toFixed(2)} ${y}`)).size).toBe(100);
     expect(dots.map(({ y }) => Math.round(y)).sort()).toEqual(log.map((day) => day.energy).sort());
   });
@@ -73,7 +74,7 @@ test('weather gives each tag its spread and median, and names the rare ones', ()
     date,
     ...(index < 24 ? cycle[index % 4] : { weather: 'snow', energy: 3 }),
   }));
-  const { weather, rareTags } = buildReport(log, []);
+  const { weather, rareTags } = reportOf(log, []);
   expect(rareTags).toEqual(['snow']);
   expect(weather.n).toBe(24);
   expect(weather.plot).toEqual({

@@ -11,6 +11,7 @@ import { plotWeather } from './tagSpread';
 import type { WeatherPlot } from './tagSpread';
 import type { Strength, Tested, Untested } from './verdict';
 
+export type Factor = 'moon' | 'daylight' | 'weather';
 export type LoggedDay = { date: DateLabel; energy: number; weather: Weather | null };
 
 /** What would let a card be tested, or null once it has been. */
@@ -69,15 +70,14 @@ export function withFactors(
   return { date, energy, weather, moon, daylight };
 }
 
-export function buildReport(log: LoggedDay[], latitudes: LatitudeHistory): PatternsReport {
-  const { moon, daylight, weather, rareTags } = takeSamples(
-    log.map((day) => withFactors(day, latitudes)),
-  );
+/** Takes the days that have energy. */
+export function buildReport(days: PatternDay[]): PatternsReport {
+  const { moon, daylight, weather, rareTags } = takeSamples(days);
   return {
-    loggedDays: log.length,
+    loggedDays: days.length,
     moon: skyCard(moon, () => MOON_TICKS),
     daylight:
-      latitudes.length === 0
+      daylight.length === 0
         ? { shown: false, n: 0, lack: 'no_latitude' }
         : skyCard(daylight, () => hourTicks(daylight)),
     weather: weatherCard(weather),
