@@ -1,3 +1,8 @@
+import { restoreSession } from '@/features/account/restoreSession';
+import { holdSession } from '@/features/account/session';
 import type { AppStore } from '@/features/store/store';
 
-export const start: (store: AppStore) => () => void = () => () => {};
+export function start({ dispatch }: AppStore): () => void {
+  void dispatch(restoreSession());
+  return () => holdSession(null);
+}
