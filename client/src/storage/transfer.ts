@@ -1,9 +1,35 @@
+import { planImport } from '@morning/core/file/plan';
+import type { ImportPlan } from '@morning/core/file/plan';
 import type { JournalRecord } from '@morning/core/records/record';
+import { mergeIncoming, recordName } from './incoming';
 import { selectRecords } from './records';
 import type { Session } from './session';
+
+const RECORDS_PER_STEP = 1_000;
 
 /** Every record. Their revisions are about to leave the device, so none stays private. */
 export async function handOutRecords(session: Session): Promise<JournalRecord[]> {
   await session.run('UPDATE records SET private_rev = NULL WHERE private_rev IS NOT NULL');
   return selectRecords(session, '1 ORDER BY kind, key');
+}
+
+export async function previewImport(
+  session: Session,
+  records: JournalRecord[],
+): Promise<ImportPlan> {
+  const held = new Map((await selectRecords(session, '1')).map((one) => [recordName(one), one]));
+  return planImport(records, (id) => held.get(recordName(id)) ?? null);
+}
+
+/** Needs a transaction. It plans again, since a sync may have run since the preview. */
+export async function importRecords(
+  session: Session,
+  records: JournalRecord[],
+  onProgress: (share: number) => void = () => {},
+): Promise<void> {
+  const { changes } = await previewImport(session, records);
+  for (let start = 0; start < changes.length; start += RECORDS_PER_STEP) {
+    onProgress(start / changes.length);
+    await mergeIncoming(session, changes.slice(start, start + RECORDS_PER_STEP), 'file');
+  }
 }

@@ -41,3 +41,10 @@ jest.mock('expo-audio', () => require('./phone').audio);
 jest.mock('expo-haptics', () => require('./phone').haptics);
 jest.mock('expo-keep-awake', () => require('./phone').keepAwake);
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-document-picker', () => require('./files').documentPicker);
+jest.mock('expo-file-system', () => require('./files').fileSystem);
+jest.mock('expo-sharing', () => require('./files').sharing);
+
+// Loaded now, because a hook cannot be registered once a test is running.
+require('./files');
+require('./notifications');

@@ -23,3 +23,7 @@ export function fingerprint(value: unknown): string {
 export function derivedRev(...sources: unknown[]): string {
   return `file-${fingerprint(sources)}`;
 }
+
+export function isDerivedRev(rev: string): boolean {
+  return rev.startsWith('file-');
+}

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { dateSchema } from '../journal/schemas';
+import { mergeRecords } from '../records/merge';
+import type { JournalRecord } from '../records/record';
+import { recordSchema } from '../records/schema';
+import { derivedRev, fingerprint } from './fingerprint';
+import { FILE_FORMAT, FILE_VERSION } from './format';
+import { parseOrRefuse, RefusedFile } from './problem';
+import { fileDaySchema, fileRecordSchema, fileSchema } from './schema';
+import type { FileRecord } from './schema';
+import { dayParts, lacksParts, settingParts } from './shownParts';
+import type { ShownPart } from './shownParts';
+
+export type JournalFile = {
+  records: JournalRecord[];
+  /** How many mornings were marked done without all their parts. */
+  unfinished: number;
+};
+
+const headerSchema = z.object({ format: z.literal(FILE_FORMAT), version: z.unknown().optional() });
+const datedSchema = z.object({ date: dateSchema });
+
+const nameOf = ({ kind, key }: { kind: string; key: string }): string => `${kind}/${key}`;
+
+function parseJson(text: string): unknown {
+  if (text.trim() === '') throw new RefusedFile({ cause: 'empty' });
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new RefusedFile({ cause: /^\s*\{/.test(text) ? 'damaged' : 'notJournal' });
+  }
+}
+
+function checkHeader(json: unknown): void {
+  const header = headerSchema.safeParse(json).data;
+  if (!header) throw new RefusedFile({ cause: 'notJournal' });
+  if (parseOrRefuse(z.int().min(1), header.version, { path: ['version'] }) > FILE_VERSION)
+    throw new RefusedFile({ cause: 'newerVersion' });
+}
+
+/** Joins a record's history to its content. Null if the content was taken out of the file. */
+function restoreRecord(entry: FileRecord, part: ShownPart | undefined): unknown {
+  const replaces = [...entry.replaces];
+  const winner = { ...entry, body: part?.body ?? entry.body };
+  const versions = [winner, ...entry.others].flatMap(({ rev, updatedAt, check, body }) => {
+    if (body === undefined) return [];
+    if (body === null || fingerprint(body) === check) return [{ rev, updatedAt, body }];
+    // Edited in the file. A revision always names one content, so this is a save on top of it.
+    replaces.push(rev);
+    return [{ rev: derivedRev(rev, body), updatedAt: updatedAt + 1, body }];
+  });
+  return winner.body === undefined ? null : { kind: entry.kind, key: entry.key, versions, replaces };
+}
+
+function recordWithoutHistory({ kind, key, body, updatedAt }: ShownPart): JournalRecord {
+  const rev = derivedRev(updatedAt, body);
+  return { kind, key, versions: [{ rev, updatedAt, body }], replaces: [] };
+}
+
+/** Reads the whole of a journal file into records, or throws `RefusedFile`. */
+export function readJournalFile(text: string): JournalFile {
+  const json = parseJson(text);
+  checkHeader(json);
+  const file = parseOrRefuse(fileSchema, json);
+
+  const parts = settingParts(file.settings ?? {}, file.exportedAt);
+  const dates = new Set<string>();
+  let unfinished = 0;
+  for (const [index, given] of file.days.entries()) {
+    const { date } = parseOrRefuse(datedSchema, given, { path: ['days', index] });
+    if (dates.has(date)) throw new RefusedFile({ cause: 'repeated', field: 'date', date });
+    dates.add(date);
+    const day = parseOrRefuse(fileDaySchema, given, { date });
+    unfinished += Number(lacksParts(day));
+    parts.push(...dayParts(day));
+  }
+
+  const unclaimed = new Map(parts.map((part) => [nameOf(part), part]));
+  const records = new Map<string, JournalRecord>();
+  for (const [index, given] of file.records.entries()) {
+    const place = { path: ['records', index] };
+    const entry = parseOrRefuse(fileRecordSchema, given, place);
+    const name = nameOf(entry);
+    const restored = restoreRecord(entry, unclaimed.get(name));
+    unclaimed.delete(name);
+    if (!restored) continue;
+    const record = parseOrRefuse(recordSchema, restored, place);
+    records.set(name, mergeRecords(records.get(name) ?? null, record));
+  }
+
+  const plain = [...unclaimed.values()].filter((part) => !part.isDefault);
+  return { records: [...records.values(), ...plain.map(recordWithoutHistory)], unfinished };
+}
