@@ -24,7 +24,11 @@ export type ImportPlan = { changes: JournalRecord[]; summary: ImportSummary };
 
 type Step = { before: JournalRecord | null; after: JournalRecord | null };
 
-const COUNTED_AS: Record<string, Effect> = { setting: 'settings', chat: 'messages', muted: 'muted' };
+const COUNTED_AS: Record<string, Effect> = {
+  setting: 'settings',
+  chat: 'messages',
+  muted: 'muted',
+};
 
 const writingIn = (record: JournalRecord | null): string[] =>
   record?.versions.filter(({ body }) => body !== null).map(({ rev }) => rev) ?? [];
@@ -38,7 +42,9 @@ function effectOnDay(steps: Step[]): Effect | null {
   if (!was) return is ? 'added' : null;
   if (!is) return 'removed';
   if (steps.some(showsOther)) return 'updated';
-  const grew = steps.some(({ before, after }) => writingIn(after).length > writingIn(before).length);
+  const grew = steps.some(
+    ({ before, after }) => writingIn(after).length > writingIn(before).length,
+  );
   return grew ? 'otherVersions' : 'unchanged';
 }
 
@@ -53,7 +59,8 @@ export function planImport(records: JournalRecord[], heldAs: HeldLookup): Import
     const after = mergeRecords(before, adoptRecord(record, heldAs));
     if (after.versions.length > 0 && !sameState(before, after)) changes.push(after);
     const counted = COUNTED_AS[record.kind];
-    if (isDayRecord(record)) days.set(record.key, { ...days.get(record.key), [record.kind]: after });
+    if (isDayRecord(record))
+      days.set(record.key, { ...days.get(record.key), [record.kind]: after });
     else if (counted && showsOther({ before, after })) summary[counted] += 1;
   }
 

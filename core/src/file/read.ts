@@ -49,7 +49,9 @@ function restoreRecord(entry: FileRecord, part: ShownPart | undefined): unknown 
     replaces.push(rev);
     return [{ rev: derivedRev(rev, body), updatedAt: updatedAt + 1, body }];
   });
-  return winner.body === undefined ? null : { kind: entry.kind, key: entry.key, versions, replaces };
+  return winner.body === undefined
+    ? null
+    : { kind: entry.kind, key: entry.key, versions, replaces };
 }
 
 function recordWithoutHistory({ kind, key, body, updatedAt }: ShownPart): JournalRecord {

@@ -60,7 +60,10 @@ export const fileRecordSchema = versionSchema.extend({
 /** Days and records are checked one by one, so that the first fault ends the reading. */
 export const fileSchema = z.object({
   exportedAt: timeSchema.default(0),
-  settings: z.object({ ...settingSchemas, latitude: latitudeSchema.nullable() }).partial().nullish(),
+  settings: z
+    .object({ ...settingSchemas, latitude: latitudeSchema.nullable() })
+    .partial()
+    .nullish(),
   days: z.array(z.unknown()),
   records: z.array(z.unknown()).default([]),
 });
