@@ -6,6 +6,16 @@ import type { Reminders } from './reminders.types';
 
 const CHANNEL = 'reminders';
 
+// Without a handler, a reminder that falls due while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 function createChannel(): Promise<unknown> {
   return Notifications.setNotificationChannelAsync(CHANNEL, {
     name: i18n.t('onboarding.notifications.channel'),

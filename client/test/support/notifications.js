@@ -24,6 +24,7 @@ const later = () => new Promise((resolve) => setTimeout(resolve, 1));
 
 export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DAILY: 'daily' };
+export const setNotificationHandler = () => {};
 export const setNotificationChannelAsync = jest.fn(async () => null);
 
 export async function getPermissionsAsync() {
