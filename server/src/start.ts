@@ -15,7 +15,7 @@ import type { Log } from './config/log';
 import type { AppContext } from './controllers/request';
 import { webRoutes } from './routes/web.routes';
 import { configuredModel } from './services/companion/model';
-import type { Outside } from './services/context';
+import type { Model, Outside } from './services/context';
 import { sweep } from './services/housekeeping';
 import { appleProvider, googleProvider } from './services/identity/providers';
 
@@ -23,7 +23,8 @@ import { appleProvider, googleProvider } from './services/identity/providers';
 const nearby = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 const WEB_DIR = nearby(existsSync(nearby('web')) ? 'web' : '../../client/dist');
 
-export type Parts = Partial<Outside> & { log: Log; now?: () => number; connection?: Connection };
+/** All but `log` are for tests. */
+export type Parts = { log: Log; now?: () => number; connection?: Connection; model?: Model };
 
 export type RunningServer = { url: string; context: AppContext; stop(): Promise<void> };
 
@@ -43,9 +44,10 @@ export async function connect(env: Env, { log, connection }: Parts): Promise<Dat
 export async function startServer(env: Env, parts: Parts): Promise<RunningServer> {
   const { log, now = Date.now } = parts;
   const real: Outside = {
-    providers: parts.providers ?? { google: googleProvider(env), apple: appleProvider(env) },
+    providers: { google: googleProvider(env), apple: appleProvider(env) },
     model: parts.model ?? configuredModel(env),
-    verifier: parts.verifier ?? null,
+    // A real store's verifier goes here: see docs/production.md.
+    verifier: null,
   };
   const standIns = env.allowsStandIns ? await import('./stand-ins') : null;
   const { prisma, pool, close } = await connect(env, parts);

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import type { Connection } from '../../server/src/config/database';
 import { parseEnv } from '../../server/src/config/env';
-import type { Model, PurchaseVerifier } from '../../server/src/services/context';
+import type { Model } from '../../server/src/services/context';
 import type { RunningServer } from '../../server/src/start';
 import { signInAt } from './client';
 import type { SignInOptions, TestSession } from './client';
@@ -15,7 +16,8 @@ export type TestServerOptions = {
   env?: Record<string, string>;
   /** In place of the canned replies. Throw to fail. */
   model?: Model['complete'];
-  verifier?: PurchaseVerifier;
+  /** In place of an empty database. */
+  connection?: Connection;
   port?: number;
 };
 
@@ -36,7 +38,7 @@ export async function loadServer() {
 
 /** The real app in this process, with an in-memory database, the stand-ins and client/dist. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { now = Date.now, model, verifier, port = 0 } = options;
+  const { now = Date.now, model, connection, port = 0 } = options;
   const env = parseEnv({
     NODE_ENV: 'test',
     PORT: String(port),
@@ -51,8 +53,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     now: () => now() + offset,
     log: (line) => logs.push(line),
     model: model && { provider: 'a test model', canned: true, complete: model },
-    verifier,
-    connection: env.DATABASE_URL || env.DATA_DIR ? undefined : await memoryDatabase(),
+    connection: connection ?? (env.DATABASE_URL ? undefined : await memoryDatabase()),
   });
   return {
     ...server,
