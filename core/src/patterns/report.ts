@@ -15,7 +15,7 @@ export type Factor = 'moon' | 'daylight' | 'weather';
 export type LoggedDay = { date: DateLabel; energy: number; weather: Weather | null };
 
 /** What would let a card be tested, or null once it has been. */
-export type Lack = Untested['reason'] | 'no_latitude' | null;
+export type Lack = Untested['reason'] | 'no_latitude' | 'too_few_tags' | 'one_tag' | null;
 
 /** It carries no figure but its count, so that no screen can tease a near miss. */
 export type QuietCard = { shown: false; n: number; lack: Lack };
@@ -59,7 +59,10 @@ function skyCard(samples: Sample<number>[], ticks: () => number[]): SkyCard {
 
 function weatherCard(samples: Sample<Weather>[]): WeatherCard {
   const finding = testWeather(samples);
-  return finding.shown ? { ...shown(finding, plotWeather(samples)), H: finding.H } : quiet(finding);
+  if (finding.shown) return { ...shown(finding, plotWeather(samples)), H: finding.H };
+  if (finding.reason === 'too_few_days') return { ...quiet(finding), lack: 'too_few_tags' };
+  if (finding.reason === 'constant_factor') return { ...quiet(finding), lack: 'one_tag' };
+  return quiet(finding);
 }
 
 export function withFactors(

@@ -1,14 +1,16 @@
 import { clamp, extent, groupBy, mean } from './numbers';
 import type { Sample } from './samples';
 
-/** Past this many days, neighbours share a dot, so a chart costs the same however long the journal. */
+/** Past this many days, neighbours share a dot, so a chart costs the same for any journal. */
 export const MAX_DOTS = 100;
-const COLUMNS = MAX_DOTS / 5;
 
-/** In energy levels: the room between days that would hide each other, and for all of them. */
-const FAN = { step: 0.21, height: 0.72 };
+/** A dot's width as a share of the axis, and where it may sit about its level, best first. */
+const DOT_WIDTH = 0.025;
+const NUDGES = [0, 0.16, -0.16, 0.32, -0.32];
 
-const HOUR_STEPS = [0.05, 0.1, 0.2, 0.5, 1, 2, 3, 4, 6];
+const MERGED_COLUMNS = 12;
+
+const HOUR_STEPS = [0.1, 0.2, 0.5, 1, 2, 3, 4, 6];
 
 export const MOON_TICKS = [0, 0.5, 1];
 
@@ -32,17 +34,32 @@ export function hourTicks(samples: Sample<number>[]): number[] {
   );
 }
 
-function fanOut(cell: Sample<number>[]): Dot[] {
-  const step = Math.min(FAN.step, FAN.height / Math.max(1, cell.length - 1));
-  return cell.map(({ value, energy }, index) => ({
-    x: value,
-    y: energy + step * (index - (cell.length - 1) / 2),
-    days: 1,
-  }));
+/** A dot for each day, none hiding another. Null where too many pile up, as around a solstice. */
+function spreadOut(samples: Sample<number>[], [low, high]: [number, number]): Dot[] | null {
+  if (samples.length > MAX_DOTS) return null;
+  const dots: Dot[] = [];
+  for (const { value: x, energy } of samples) {
+    const near = dots.filter((dot) => Math.abs(dot.x - x) < DOT_WIDTH * (high - low));
+    const y = NUDGES.map((nudge) => energy + nudge).find((free) =>
+      near.every((dot) => dot.y !== free),
+    );
+    if (y === undefined) return null;
+    dots.push({ x, y, days: 1 });
+  }
+  return dots;
 }
 
-function merge(cell: Sample<number>[]): Dot[] {
-  return [{ x: mean(valuesOf(cell)), y: cell[0]!.energy, days: cell.length }];
+function mergeNeighbours(samples: Sample<number>[]): Dot[] {
+  const range = extent(valuesOf(samples));
+  const cells = groupBy(
+    samples,
+    ({ value, energy }) => energy * MERGED_COLUMNS + slotOf(value, range, MERGED_COLUMNS),
+  );
+  return [...cells.values()].map((cell) => ({
+    x: mean(valuesOf(cell)),
+    y: cell[0]!.energy,
+    days: cell.length,
+  }));
 }
 
 function averageByBand(samples: Sample<number>[]): Band[] {
@@ -59,12 +76,11 @@ function averageByBand(samples: Sample<number>[]): Band[] {
 }
 
 export function plotScatter(samples: Sample<number>[], ticks: number[]): Scatter {
-  const axis = extent(ticks);
-  const merged = samples.length > MAX_DOTS;
-  const cells = groupBy(
-    samples,
-    ({ value, energy }) => energy * COLUMNS + slotOf(value, axis, COLUMNS),
-  );
-  const dots = [...cells.values()].flatMap(merged ? merge : fanOut);
-  return { ticks, dots, merged, bands: averageByBand(samples) };
+  const single = spreadOut(samples, extent(ticks));
+  return {
+    ticks,
+    dots: single ?? mergeNeighbours(samples),
+    merged: single === null,
+    bands: averageByBand(samples),
+  };
 }
