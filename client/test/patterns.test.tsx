@@ -133,7 +133,9 @@ describe('the latitude', () => {
   test('can be removed', async () => {
     await open('Settings', { latitude: 52.5 });
     await press('Remove latitude');
-    await press('Remove');
+    await screen.findByText('Remove your latitude?');
+    fireEvent.press(screen.getAllByText('Remove').at(-1));
+    await settle();
     expect(await storedLatitudes()).toEqual([]);
   });
 

@@ -1,5 +1,6 @@
 import type { PatternsReport } from '@morning/core/patterns/report';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +14,9 @@ export function PatternCards({ report: { moon, daylight, weather, rareTags } }: 
   const { t } = useTranslation();
   const [settingLatitude, setSettingLatitude] = useState(false);
   const needsLatitude = !daylight.shown && daylight.lack === 'no_latitude';
+
+  // The form stays after a save, to show how it went, and is put away on leaving the tab.
+  useFocusEffect(useCallback(() => () => setSettingLatitude(false), []));
 
   return (
     <>
