@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { button, openTab } from './app';
+import { button, openApp, openTab } from './app';
+import { PHONE } from './browser';
+
+/** The tests of one worker share a server. */
+export const newIdentity = () => randomUUID();
 
 /** Presses the Sign in button that is on screen, and returns the provider's popup. */
 export async function openProvider(page, provider = 'Google') {
@@ -25,4 +30,47 @@ export async function signIn(page, identity, provider = 'Google') {
   await openTab(page, 'Settings');
   await signInHere(page, identity, provider);
   await expect(button(page, 'Sign out')).toBeVisible();
+}
+
+/** Another phone with the app open on Today. It closes with `page`. */
+export async function addDevice(page, options = {}) {
+  const baseURL = new URL(page.url()).origin;
+  const context = await page
+    .context()
+    .browser()
+    .newContext({ ...PHONE, baseURL });
+  page.once('close', () => context.close().catch(() => {}));
+  const other = await context.newPage();
+  await openApp(other, options);
+  return other;
+}
+
+/** Waits in Settings until a sync has finished and nothing is waiting. */
+export async function expectBackedUp(page) {
+  await expect(page.getByText(/^\d+ \w+ \d{4} at \d\d:\d\d$/).first()).toBeVisible();
+  await expect(page.getByText('Nothing is waiting.')).toBeVisible();
+  await expect(button(page, 'Sync now')).toBeEnabled();
+}
+
+export async function syncNow(page) {
+  await openTab(page, 'Settings');
+  await Promise.all([page.waitForResponse('**/sync'), button(page, 'Sync now').click()]);
+  await expectBackedUp(page);
+}
+
+export const dayRows = (page) =>
+  page.getByRole('button', { name: /Morning done|Morning in progress|Close-out only/ });
+
+/** Opens History, and counts its days. */
+export async function expectDays(page, count) {
+  await openTab(page, 'History');
+  if (count === 0)
+    await expect(page.getByText('Your first morning will appear here.')).toBeVisible();
+  await expect(dayRows(page)).toHaveCount(count);
+}
+
+/** The first page of what the server holds for this identity. */
+export async function cloudRecords(server, identity) {
+  const session = await server.signIn(identity);
+  return (await session.call('POST /sync', { since: null, changes: [] })).body.changes;
 }

@@ -4,7 +4,7 @@ import type { ErrorBody, ErrorCode } from '@morning/core/api/errors';
 import { serverUrl } from '@/config/server';
 import { clock } from '@/device/clock';
 
-export const DEADLINE_MS = 15_000;
+const DEADLINE_MS = 15_000;
 
 /** `unreachable` means that no answer of our server's arrived, so the outcome is unknown. */
 export type FailureCode = ErrorCode | 'unreachable';
@@ -32,12 +32,19 @@ export type Auth = { token: string; signal?: AbortSignal };
 type Route = `${'GET' | 'POST' | 'DELETE'} /${string}`;
 type Options = Partial<Auth> & { body?: unknown; deadlineMs?: number };
 
+/** A proxy in front of the server can give these without our error shape. */
+const BARE_STATUSES: Record<number, ErrorCode> = {
+  401: 'signed_out',
+  413: 'too_large',
+  429: 'rate_limited',
+};
+
 async function refusalIn(response: Response): Promise<ApiError> {
   const body: Partial<ErrorBody> | null = await response.json().catch(() => null);
   const code = body?.error?.code;
   const retryAfterMs = (Number(response.headers.get('Retry-After')) || 0) * 1000;
   if (code && code in ERROR_STATUS) return new ApiError(code, retryAfterMs);
-  return new ApiError(response.status === 401 ? 'signed_out' : 'unreachable', retryAfterMs);
+  return new ApiError(BARE_STATUSES[response.status] ?? 'unreachable', retryAfterMs);
 }
 
 /** Every call to the server. It fails only with an `ApiError`. */

@@ -1,4 +1,7 @@
-export type Credentials = { token: string; userId: string };
+import type { Provider } from '@morning/core/api/auth';
+
+export type Identity = { userId: string; provider: Provider; standIn: boolean };
+export type Credentials = Identity & { token: string };
 
 export type TokenStore = {
   read: () => Promise<Credentials | null>;

@@ -8,16 +8,19 @@ export function recordName({ kind, key }: RecordId): string {
   return `${kind}/${key}`;
 }
 
+/** A condition whose one parameter is `idsAsJson`. */
+export const IS_AMONG = '(kind, key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
+
+export function idsAsJson(ids: RecordId[]): string {
+  return JSON.stringify(ids.map(({ kind, key }) => [kind, key]));
+}
+
 /** What the device holds for these records, by `recordName`. */
 export async function readHeld(
   session: Session,
   ids: RecordId[],
 ): Promise<Map<string, StoredRecord>> {
-  const held = await selectStored(
-    session,
-    '(kind, key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
-    [JSON.stringify(ids.map(({ kind, key }) => [kind, key]))],
-  );
+  const held = await selectStored(session, IS_AMONG, [idsAsJson(ids)]);
   return new Map(held.map((stored) => [recordName(stored.record), stored]));
 }
 

@@ -1,4 +1,5 @@
 import { readLocal, writeLocal } from './localValues';
+import { markAllWaiting } from './outbox';
 import type { Session } from './session';
 
 const KEY = 'sync';
@@ -18,10 +19,6 @@ export async function readSyncState(session: Session): Promise<SyncState> {
 
 export function writeSyncState(session: Session, state: SyncState): Promise<void> {
   return writeLocal(session, KEY, state);
-}
-
-export function markAllWaiting(session: Session): Promise<void> {
-  return session.run(`UPDATE records SET outbox = 'waiting' WHERE outbox IS NULL`);
 }
 
 /** Whether the device holds records that have belonged to an account other than this one. */

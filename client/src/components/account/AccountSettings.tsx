@@ -1,22 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card, CardHeader } from '@/components/ui/Card';
+import { Spinner } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { signOut } from '@/features/account/signOut';
 import { useAccount } from '@/features/account/useAccount';
-import { tryWrite } from '@/features/journal/tryWrite';
-import { useAppDispatch } from '@/features/store/hooks';
+import { BackupStatus } from './BackupStatus';
+import { SignedInAs } from './SignedInAs';
 import { SignInButtons } from './SignInButtons';
+import { SignOutButton } from './SignOutButton';
 
 export function AccountSettings(): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const account = useAccount();
   return (
     <Card>
       <CardHeader icon="cloud" title={t('account.title')} />
+      {account.status === 'loading' && <Spinner />}
       {account.status === 'signedOut' && (
         <>
           {account.byServer && <Notice message={t('account.sessionEnded')} />}
@@ -25,12 +28,20 @@ export function AccountSettings(): ReactNode {
         </>
       )}
       {account.status === 'signedIn' && (
-        <Button
-          variant="secondary"
-          icon="log-out"
-          label={t('account.signOut')}
-          onPress={() => tryWrite(dispatch(signOut()))}
-        />
+        <>
+          <SignedInAs identity={account} />
+          <BackupStatus />
+          <SignOutButton />
+          <Text variant="small" tone="quiet">
+            {t('account.signOutKeeps')}
+          </Text>
+          <Button
+            variant="danger"
+            icon="trash-2"
+            label={t('account.deletion.begin')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </>
       )}
     </Card>
   );

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction, WithSlice } from '@reduxjs/toolkit';
+import type { Identity } from '@/device/tokenStore.types';
 import { rootReducer } from '@/features/store/store';
 import type { AppState } from '@/features/store/store';
 
@@ -9,7 +10,7 @@ export type Account =
   | { status: 'signedOut'; byServer?: boolean }
   /** The device holds another account's journal, and the user has yet to say what becomes of it. */
   | { status: 'deciding' }
-  | { status: 'signedIn'; userId: string };
+  | ({ status: 'signedIn' } & Identity);
 
 const slice = createSlice({
   name: 'account',
@@ -23,6 +24,11 @@ declare module '@/features/store/store' {
 }
 
 export const { accountChanged } = slice.actions;
+
+/** Leaves the token out. */
+export function signedInAs({ userId, provider, standIn }: Identity): PayloadAction<Account> {
+  return accountChanged({ status: 'signedIn', userId, provider, standIn });
+}
 
 export const selectAccount: (state: AppState) => Account =
   slice.injectInto(rootReducer).selectSlice;

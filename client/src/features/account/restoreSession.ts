@@ -3,7 +3,7 @@ import type { Credentials } from '@/device/tokenStore.types';
 import type { AppThunk } from '@/features/store/store';
 import { journal } from '@/storage/journal';
 import { readSyncState } from '@/storage/syncState';
-import { accountChanged, selectAccount } from './accountSlice';
+import { accountChanged, selectAccount, signedInAs } from './accountSlice';
 import { holdSession } from './session';
 
 async function readCredentials(): Promise<Credentials | null> {
@@ -21,10 +21,6 @@ export function restoreSession(): AppThunk<Promise<void>> {
     const credentials = await readCredentials().catch(() => null);
     if (selectAccount(getState()).status !== 'loading') return;
     holdSession(credentials);
-    dispatch(
-      accountChanged(
-        credentials ? { status: 'signedIn', userId: credentials.userId } : { status: 'signedOut' },
-      ),
-    );
+    dispatch(credentials ? signedInAs(credentials) : accountChanged({ status: 'signedOut' }));
   };
 }

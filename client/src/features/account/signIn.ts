@@ -4,7 +4,7 @@ import { tokenStore } from '@/device/tokenStore';
 import type { AppThunk } from '@/features/store/store';
 import { journal } from '@/storage/journal';
 import { assignJournal, holdsOthersJournal } from '@/storage/syncState';
-import { accountChanged } from './accountSlice';
+import { accountChanged, signedInAs } from './accountSlice';
 import { heldSession, holdSession } from './session';
 
 /** Gives the device's journal to the account that is signing in, and lets its calls begin. */
@@ -12,20 +12,20 @@ export function completeSignIn(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const session = heldSession();
     if (!session) return;
-    const { token, userId, ending } = session;
-    await journal.transaction((writing) => assignJournal(writing, userId));
+    const { ending, ...credentials } = session;
+    await journal.transaction((writing) => assignJournal(writing, credentials.userId));
     if (ending.signal.aborted) return;
-    await tokenStore.write({ token, userId });
-    if (!ending.signal.aborted) dispatch(accountChanged({ status: 'signedIn', userId }));
+    await tokenStore.write(credentials);
+    if (!ending.signal.aborted) dispatch(signedInAs(credentials));
   };
 }
 
 /** An undecided session is only in memory, so quitting the app cancels it. */
-export function signIn(proof: SessionRequest): AppThunk<Promise<void>> {
+export function signIn(proof: SessionRequest, standIn: boolean): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const { token, userId } = await postSession(proof);
     const mustAsk = await journal.run((session) => holdsOthersJournal(session, userId));
-    holdSession({ token, userId });
+    holdSession({ token, userId, provider: proof.provider, standIn });
     if (mustAsk) dispatch(accountChanged({ status: 'deciding' }));
     else await dispatch(completeSignIn());
   };

@@ -57,7 +57,7 @@ export function useSignIn(): SignInFlow {
   async function signInWith({ provider, method }: Choice): Promise<Problem | null> {
     const proof = await proveIdentity(provider, method);
     if (typeof proof === 'string') return proof === 'cancelled' ? null : proof;
-    await dispatch(signIn(proof));
+    await dispatch(signIn(proof, method.standIn));
     return null;
   }
 
