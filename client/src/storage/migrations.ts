@@ -10,11 +10,14 @@ const MIGRATIONS = [
      private_rev TEXT,
      energy INTEGER,
      weather TEXT,
+     thanks TEXT,
+     thanked TEXT,
      data TEXT NOT NULL,
      PRIMARY KEY (kind, key)
    );
    CREATE INDEX live_records ON records (kind, live, key, energy, weather);
    CREATE INDEX outbox_records ON records (outbox) WHERE outbox IS NOT NULL;
+   CREATE INDEX thank_yous ON records (key, kind, thanked, thanks) WHERE thanks IS NOT NULL;
    CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
 ];
 

@@ -2,6 +2,8 @@ import type { Morning } from '@morning/core/journal/schemas';
 import { isBlank } from '@morning/core/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { sendThanks } from '@/features/thankful/sendThanks';
 import { formatMinutesSeconds } from '@/i18n/dates';
 import { Passage } from './Passage';
 
@@ -19,7 +21,16 @@ export function MorningText({
           label={t('ritual.thankful.field', { position: index + 1 })}
           text={text}
           note={isBlank(to) ? undefined : t('history.day.to', { name: to })}
-        />
+        >
+          {!isBlank(text) && (
+            <IconButton
+              icon="send"
+              label={t('thankful.send.numbered', { position: index + 1 })}
+              onPress={() => void sendThanks(text)}
+              className="-mr-2"
+            />
+          )}
+        </Passage>
       ))}
       <Passage label={t('ritual.identity.actingAs')} text={identity.actingAs} />
       <Passage label={t('ritual.identity.action')} text={identity.action} />

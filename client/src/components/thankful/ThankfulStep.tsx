@@ -1,28 +1,42 @@
-import { TEXT_LIMITS } from '@morning/core/text';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ExampleCard } from '@/components/ritual/ExampleCard';
+import { View } from 'react-native';
 import type { StepProps } from '@/components/ritual/stepProps';
-import { FormField } from '@/components/ui/FormField';
-import { THANKFUL_EXAMPLES } from '@/content/thankfulExamples';
+import { useLenses } from '@/features/thankful/useLenses';
+import { LensExample } from './LensExample';
+import { ThankYouField } from './ThankYouField';
 
-const FIELDS = ['thankYous.0.text', 'thankYous.1.text', 'thankYous.2.text'] as const;
+const FIELDS = [0, 1, 2] as const;
 
-export function ThankfulStep({ form }: StepProps): ReactNode {
-  const { t } = useTranslation();
+export function ThankfulStep({ date, form, onNext }: StepProps): ReactNode {
+  const { lenses, swap } = useLenses(date);
+  const [current, setCurrent] = useState(0);
+
+  function moveOn(from: number): void {
+    const next = FIELDS[from + 1];
+    if (next === undefined) onNext();
+    else form.setFocus(`thankYous.${next}.text`);
+  }
+
+  // The fields never wait for the lenses: Finish may need to focus one at once.
   return (
-    <>
-      <ExampleCard deck="person" pairs={THANKFUL_EXAMPLES.person} />
-      {FIELDS.map((name, index) => (
-        <FormField
-          key={name}
+    <View className="gap-1">
+      <LensExample lens={lenses && (lenses[current] ?? null)} />
+      {FIELDS.map((index) => (
+        <ThankYouField
+          key={index}
           form={form}
-          name={name}
-          next={FIELDS[index + 1]}
-          label={t('ritual.thankful.field', { position: index + 1 })}
-          limit={TEXT_LIMITS.thankYou}
+          index={index}
+          lens={lenses && (lenses[index] ?? null)}
+          current={index === current}
+          onEnter={() => setCurrent(index)}
+          onSwap={() => {
+            swap(index);
+            setCurrent(index);
+          }}
+          onNext={() => moveOn(index)}
         />
       ))}
-    </>
+    </View>
   );
 }
