@@ -1,5 +1,5 @@
 import type { Morning } from '@morning/core/journal/schemas';
-import { TEXT_LIMITS } from '@morning/core/text';
+import { countCharacters, TEXT_LIMITS } from '@morning/core/text';
 import { useId, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -11,6 +11,8 @@ import { Text } from '@/components/ui/Text';
 import type { Lens } from '@/content/lenses';
 import { FieldHeader } from './FieldHeader';
 import { ToField } from './ToField';
+
+const COUNTER_APPEARS_AT = 450;
 
 type Props = {
   form: UseFormReturn<Morning>;
@@ -48,7 +50,7 @@ export function ThankYouField({
   const hasRoom = useWatch({
     control,
     name,
-    compute: (text) => text.length < TEXT_LIMITS.thankYou / 2,
+    compute: (text) => countCharacters(text) < COUNTER_APPEARS_AT,
   });
   const hint = lens && t('thankful.lens.hint', { lens: t(`thankful.lenses.${lens}`) });
 
