@@ -4,7 +4,7 @@ import { readSettings, saveSetting } from '../../client/src/storage/settings';
 import { discardVersion, takeVersion } from '../../client/src/storage/versions';
 import { otherVersions } from '../../core/src/journal/otherVersions';
 import { revsOf, shownRevs } from '../../core/src/records/record';
-import { eveningSaying, morningSaying, textOf } from './device';
+import { eveningSaying, morningSaying, textOf } from './entries';
 
 export const DATES = ['2027-01-05', '2027-01-06'];
 

@@ -1,33 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { exchange } from '../../client/src/features/sync/exchange';
 import { finishMorning, readDay } from '../../client/src/storage/days';
 import { saveRecord, selectRecords } from '../../client/src/storage/records';
 import { hasEntry } from '../../core/src/journal/day';
-import { blankMorning } from '../../core/src/journal/newEntry';
 import { otherVersions } from '../../core/src/journal/otherVersions';
 import { shownRevs } from '../../core/src/records/record';
 import { memoryJournal } from '../sqlite';
-
-/** Every entry here has one telling text, in its first thank-you or its line. */
-export const textOf = (body) => body.line ?? body.thankYous[0].text;
-
-export function morningSaying(text) {
-  const morning = blankMorning({}, { now: () => 0, newId: randomUUID });
-  morning.thankYous.forEach((thankYou, index) => (thankYou.text = index === 0 ? text : 'tea'));
-  return {
-    ...morning,
-    identity: { actingAs: 'a friend', action: 'call' },
-    moveRestore: { move: 'post it', restore: 'a walk' },
-  };
-}
-
-export function eveningSaying(line) {
-  const answers = { moveDone: null, restoreDone: null, energy: 3, weather: null, line };
-  return { ...answers, dayId: randomUUID(), createdAt: 0, savedAt: 0 };
-}
+import { morningSaying, textOf } from './entries';
 
 /** All that Day detail lets the user read: the day itself, then its other versions. */
-export function readableTexts(day) {
+function readableTexts(day) {
   if (!hasEntry(day)) return [];
   const bodies = [day.morning, day.evening, ...otherVersions(day).map(({ body }) => body)];
   return bodies.filter(Boolean).map(textOf);

@@ -12,7 +12,8 @@ import {
 import { makeJournal } from '../makeJournal';
 import { memoryAccount } from '../server/memorySync';
 import { seed } from '../sqlite';
-import { eveningSaying, makeDevice, morningSaying, overWire } from './device';
+import { makeDevice, overWire } from './device';
+import { eveningSaying, morningSaying } from './entries';
 
 const DATE = '2027-01-06';
 

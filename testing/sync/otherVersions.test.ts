@@ -3,7 +3,8 @@ import { discardVersion, takeVersion } from '../../client/src/storage/versions';
 import { otherVersions, takenAs } from '../../core/src/journal/otherVersions';
 import { memoryAccount } from '../server/memorySync';
 import { memoryJournal } from '../sqlite';
-import { eveningSaying, makeDevice, morningSaying } from './device';
+import { makeDevice } from './device';
+import { eveningSaying, morningSaying } from './entries';
 
 const DATE = '2027-01-06';
 

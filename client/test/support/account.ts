@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { runInThisContext } from 'node:vm';
 import NetInfo from '@react-native-community/netinfo';
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { findButton, openTab, press, settle } from './app';
 
 const mockKeychain = new Map();
@@ -46,6 +46,25 @@ async function chooseIdentity(url) {
  * `intercept(route, send)` may fail, hold or answer a request in place of `send()`.
  */
 export const network = { online: true, requests: [], intercept: null };
+
+export const asked = (route) => network.requests.filter((request) => request.route === route);
+
+/** Lets the server handle the next such request, and holds its answer back until `release()`. */
+export function holdAnswer(heldRoute) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const ready = new Promise((resolve) => {
+    network.intercept = async (route, send) => {
+      if (route !== heldRoute) return send();
+      network.intercept = null;
+      const answer = await send();
+      resolve();
+      await released;
+      return answer;
+    };
+  });
+  return { ready, release };
+}
 
 const connectionListeners = new Set();
 
@@ -99,6 +118,12 @@ export function withServer(env = {}) {
     advance: (ms) => ask('advance', ms),
     /** A request from another device of this identity. Resolves to `{ status, body }`. */
     call: (identity, route, body = undefined) => ask('call', identity, route, body),
+    /** Waits until the identity's backup holds this text. */
+    async expectToHold(identity, text) {
+      await waitFor(() => expect(JSON.stringify(asked('POST /sync'))).toContain(text));
+      const pull = () => ask('call', identity, 'POST /sync', { since: null, changes: [] });
+      await waitFor(async () => expect(JSON.stringify(await pull())).toContain(text));
+    },
   };
 }
 
