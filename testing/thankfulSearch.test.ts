@@ -118,6 +118,7 @@ it('reads by the thank-you index, with no sorting or table scan', async () => {
     run: (task) =>
       journal.run((session) =>
         task({
+          ...session,
           all: async (sql, params) => {
             const plan = await session.all(`EXPLAIN QUERY PLAN ${sql}`, params);
             plans.push(plan.map(({ detail }) => detail).join('; '));

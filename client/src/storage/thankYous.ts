@@ -25,6 +25,9 @@ export const PAGE_DAYS = 20;
 /** A long read takes many short turns in the database's queue, so that saves get in between. */
 export const DAYS_PER_TURN = 500;
 
+/** SQLite's usual 2 MB holds some twenty years of the index, and past that each search rereads it. */
+const ROOM_FOR_THE_INDEX = 'PRAGMA cache_size = -32768';
+
 /** The days of a span that have thank-yous. A draft counts until its morning is finished. */
 const IN_SPAN = `thanks IS NOT NULL AND key >= ? AND key < ? AND (kind = 'morning' OR NOT EXISTS (
   SELECT 1 FROM records AS done
@@ -32,6 +35,7 @@ const IN_SPAN = `thanks IS NOT NULL AND key >= ? AND key < ? AND (kind = 'mornin
 
 /** One turn's worth of days. `from` is empty when they reach the journal's beginning. */
 async function spanBefore(session: Session, before: string): Promise<Span> {
+  if (before === NEWEST) await session.exec(ROOM_FOR_THE_INDEX);
   const [oldest] = await session.all<{ key: DateLabel }>(
     'SELECT key FROM records WHERE thanks IS NOT NULL AND key < ? ORDER BY key DESC LIMIT 1 OFFSET ?',
     [before, DAYS_PER_TURN - 1],
