@@ -1,4 +1,3 @@
-import { MIN_DAYS } from '@morning/core/patterns/thresholds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DaysProgress } from '@/components/patterns/DaysProgress';
@@ -10,17 +9,16 @@ import { ScreenLayout } from '@/layouts/ScreenLayout';
 export function PatternsScreen(): ReactNode {
   const { t } = useTranslation();
   const patterns = usePatterns();
-  const count = patterns.data?.loggedDays ?? 0;
-  const ready = count >= MIN_DAYS;
+  const { data } = patterns;
+  const eyebrow = data?.report
+    ? t('patterns.from', { count: data.loggedDays })
+    : t('patterns.fromOwnDays');
 
   return (
-    <ScreenLayout
-      eyebrow={ready ? t('patterns.from', { count }) : t('patterns.fromOwnDays')}
-      title={t('common.tabs.Patterns')}
-    >
+    <ScreenLayout eyebrow={eyebrow} title={t('common.tabs.Patterns')}>
       <Loaded query={patterns}>
-        {(report) =>
-          ready ? <PatternCards report={report} /> : <DaysProgress loggedDays={count} />
+        {({ loggedDays, report }) =>
+          report ? <PatternCards report={report} /> : <DaysProgress loggedDays={loggedDays} />
         }
       </Loaded>
     </ScreenLayout>

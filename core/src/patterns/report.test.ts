@@ -27,7 +27,6 @@ test('a card that does not pass carries its count and nothing else', () => {
 test('a card says what it lacks', () => {
   const untagged = makeEvenings({ days: 30, end }).map((day) => ({ ...day, weather: null }));
   expect(reportOf(untagged, [])).toMatchObject({
-    loggedDays: 30,
     daylight: { n: 0, lack: 'no_latitude' },
     weather: { n: 0, lack: 'too_few_tags' },
   });

@@ -32,9 +32,8 @@ export type ShownCard<Plot> = {
 export type SkyCard = QuietCard | ShownCard<Scatter>;
 export type WeatherCard = QuietCard | (ShownCard<WeatherPlot> & { H: number });
 
-/** All that the Patterns tab shows. Its size does not grow with the journal. */
+/** All that the three cards show. Its size does not grow with the journal. */
 export type PatternsReport = {
-  loggedDays: number;
   moon: SkyCard;
   daylight: SkyCard;
   weather: WeatherCard;
@@ -73,11 +72,9 @@ export function withFactors(
   return { date, energy, weather, moon, daylight };
 }
 
-/** Takes the days that have energy. */
 export function buildReport(days: PatternDay[]): PatternsReport {
   const { moon, daylight, weather, rareTags } = takeSamples(days);
   return {
-    loggedDays: days.length,
     moon: skyCard(moon, () => MOON_TICKS),
     daylight:
       daylight.length === 0

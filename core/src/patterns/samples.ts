@@ -2,7 +2,6 @@ import { dayNumber } from '../dates';
 import type { DateLabel } from '../dates';
 import { WEATHER_TAGS } from '../journal/entries';
 import type { Weather } from '../journal/entries';
-import { groupBy } from './numbers';
 import { MIN_TAG_DAYS } from './thresholds';
 
 /** Null wherever nothing was logged, or no latitude is set. */
@@ -24,30 +23,29 @@ export type Samples = {
   rareTags: Weather[];
 };
 
-function realOrNull(value: number | null): number | null {
-  return Number.isFinite(value) ? value : null;
+function isReal(value: number | null): value is number {
+  return Number.isFinite(value);
 }
 
 /** For each factor, the days that have both it and energy, oldest first. */
 export function takeSamples(days: PatternDay[]): Samples {
-  const logged = days
-    .map((entry) => ({ entry, day: dayNumber(entry.date) }))
-    .filter(({ entry, day }) => Number.isFinite(entry.energy) && Number.isFinite(day))
-    .sort((a, b) => a.day - b.day);
-  const sample = <Value>(read: (entry: PatternDay) => Value | null): Sample<Value>[] =>
-    logged
-      .map(({ entry, day }) => ({ day, energy: entry.energy, value: read(entry) }))
-      .filter((row): row is Sample<Value> => row.value !== null);
+  const moon: Sample<number>[] = [];
+  const daylight: Sample<number>[] = [];
+  const tagged: Sample<Weather>[] = [];
+  const tagDays = new Map<Weather, number>();
 
-  const tagged = sample(({ weather }) => weather ?? null);
-  const byTag = groupBy(tagged, ({ value }) => value);
-  const rareTags = WEATHER_TAGS.filter(
-    (tag) => (byTag.get(tag)?.length ?? Infinity) < MIN_TAG_DAYS,
-  );
-  return {
-    moon: sample(({ moon }) => realOrNull(moon)),
-    daylight: sample(({ daylight }) => realOrNull(daylight)),
-    weather: tagged.filter(({ value }) => !rareTags.includes(value)),
-    rareTags,
-  };
+  for (const entry of [...days].sort((a, b) => (a.date < b.date ? -1 : 1))) {
+    const { energy, weather } = entry;
+    const day = dayNumber(entry.date);
+    if (!isReal(energy) || !isReal(day)) continue;
+    if (isReal(entry.moon)) moon.push({ day, energy, value: entry.moon });
+    if (isReal(entry.daylight)) daylight.push({ day, energy, value: entry.daylight });
+    if (!weather) continue;
+    tagged.push({ day, energy, value: weather });
+    tagDays.set(weather, (tagDays.get(weather) ?? 0) + 1);
+  }
+
+  const rareTags = WEATHER_TAGS.filter((tag) => (tagDays.get(tag) ?? Infinity) < MIN_TAG_DAYS);
+  const weather = tagged.filter(({ value }) => !rareTags.includes(value));
+  return { moon, daylight, weather, rareTags };
 }
