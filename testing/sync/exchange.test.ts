@@ -45,6 +45,25 @@ test('ten years restore in pages, and an interrupted restore goes on where it st
   expect(await b.journal.run(countWaiting)).toBe(0);
 });
 
+test.each([
+  ['finishes', Infinity, [1, 2, 4, 8, 16, 20]],
+  ['is cut off', 11, [1, 2, 4, 8, 11]],
+])('screens hear of a restore as it doubles, and when it %s', async (_end, pages, expected) => {
+  const paged = memoryAccount(1);
+  await overWire(paged, { since: null, changes: makeJournal({ days: 10, end: DATE }) });
+  const heard = [];
+  let sent = 0;
+  b.journal.onChange(() => heard.push(sent));
+  await b
+    .sync(async (request) => {
+      if (sent === pages) throw new Error('offline');
+      sent += 1;
+      return overWire(paged, request);
+    })
+    .catch(() => {});
+  expect(heard).toEqual(expected);
+});
+
 test('a page that cannot be stored does not move the cursor', async () => {
   await a.writeMorning(DATE, 'kept');
   await a.sync();

@@ -27,7 +27,7 @@ export function RestoreProgress({ received, remaining }: Progress): ReactNode {
           borderWidth={0}
           animated={false}
           color={useColor('leaf')}
-          unfilledColor={useColor('tint')}
+          unfilledColor={useColor('edge')}
         />
       </View>
     </View>

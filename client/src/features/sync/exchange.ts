@@ -6,6 +6,8 @@ import { mergeIncoming } from '@/storage/incoming';
 import { markAllWaiting, markBackedUp, takeWaiting } from '@/storage/outbox';
 import type { Session } from '@/storage/session';
 import { readSyncState, writeSyncState } from '@/storage/syncState';
+import { createAnnouncer } from './announcer';
+import type { Announcer } from './announcer';
 
 export type Progress = { received: number; remaining: number };
 
@@ -28,11 +30,10 @@ async function store(
   await writeSyncState(session, { ...(await readSyncState(session)), cursor: answer.cursor });
 }
 
-/**
- * Pushes and pulls until neither side has more, and returns the records that the server refused.
- * It can stop anywhere and be run again. The journal is free while a request is out.
- */
-export async function exchange({ journal, send, onProgress }: Parts): Promise<RecordId[]> {
+async function exchangePages(
+  { journal, send, onProgress }: Parts,
+  announcer: Announcer,
+): Promise<RecordId[]> {
   const refused: JournalRecord[] = [];
   let limit: number = SYNC_LIMITS.pushRecords;
   let received = 0;
@@ -57,14 +58,26 @@ export async function exchange({ journal, send, onProgress }: Parts): Promise<Re
     const rejected = new Set(answer.rejected.map(({ index }) => index));
     refused.push(...changes.filter((_, index) => rejected.has(index)));
     const stored = changes.filter((_, index) => !rejected.has(index));
-    await journal.transaction((session) => store(session, stored, answer));
+    await journal.transaction((session) =>
+      store({ ...session, announce: announcer.hold }, stored, answer),
+    );
     received += answer.changes.length;
     caughtUp = answer.remaining === 0;
     onProgress?.({ received, remaining: answer.remaining });
+    await announcer.received(received);
   }
 
   await journal.run(async (session) =>
     writeSyncState(session, { ...(await readSyncState(session)), lastSyncAt: session.now() }),
   );
   return refused.map(({ kind, key }) => ({ kind, key }));
+}
+
+/**
+ * Pushes and pulls until neither side has more, and returns the records that the server refused.
+ * It can stop anywhere and be run again. The journal is free while a request is out.
+ */
+export function exchange(parts: Parts): Promise<RecordId[]> {
+  const announcer = createAnnouncer(parts.journal);
+  return exchangePages(parts, announcer).finally(announcer.flush);
 }
