@@ -43,9 +43,15 @@ for (const { scale, ...view } of VIEWS) {
       await expectBackedUp(page);
       await check('backed up', button(page, 'Sync now'));
 
-      const page1 = { cursor: 'x.1', changes: theirs, remaining: 3, rejected: [], reset: false };
+      const firstPage = {
+        cursor: 'x.1',
+        changes: theirs,
+        remaining: 3,
+        rejected: [],
+        reset: false,
+      };
       const held = new Promise((resolve) => void page.route('**/sync', resolve, { times: 1 }));
-      await page.route('**/sync', (route) => route.fulfill({ json: page1 }), { times: 1 });
+      await page.route('**/sync', (route) => route.fulfill({ json: firstPage }), { times: 1 });
       await button(page, 'Sync now').click();
       await check('restoring', page.getByRole('progressbar', { name: 'Restoring your journal' }));
       await page.route('**/sync', (route) => route.abort());
