@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+
+type Props = { points: { icon: IconName; title: string; detail: string }[] };
+
+export function Points({ points }: Props): ReactNode {
+  return points.map(({ icon, title, detail }) => (
+    <View key={title} className="flex-row gap-3">
+      <View className="size-10 items-center justify-center rounded-full bg-tint">
+        <Icon name={icon} color="leaf" size={18} />
+      </View>
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" tone="quiet">
+          {detail}
+        </Text>
+      </View>
+    </View>
+  ));
+}
