@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +18,7 @@ type Props = AnswerProps & {
 export function ExchangeRow({ previous, onAnswerLayout, ...answer }: Props): ReactNode {
   const { t } = useTranslation();
   const { text, createdAt, status } = answer.item;
-  const { date, dayStartedAt } = localTime(createdAt);
+  const { date, dayStartedAt } = useMemo(() => localTime(createdAt), [createdAt]);
   return (
     <View className="gap-3 pt-3">
       {(!previous || previous.createdAt < dayStartedAt) && (
