@@ -41,9 +41,12 @@ export function adoptRecord(record: JournalRecord, heldAs: HeldLookup): JournalR
 
   // What is left has no history of its own, or was edited by hand.
   const content = fingerprint(version.body);
-  if (held.versions.some(({ body }) => fingerprint(body) === content)) return held;
-  if (held.versions[0]!.updatedAt !== version.updatedAt) return record;
-  // Another text with the same time is an edit of a file that was imported before.
-  const edit = { ...version, rev: derivedRev(version.rev), updatedAt: version.updatedAt + 1 };
+  const known = held.versions.some(({ body }) => fingerprint(body) === content);
+  if (known) return record.versions.length === 1 ? held : record;
+  // Edits of one file share its time. Each is put a millisecond after the one imported before it.
+  const latest = held.versions[0]!.updatedAt;
+  if (latest < version.updatedAt || latest >= version.updatedAt + held.versions.length)
+    return record;
+  const edit = { ...version, rev: derivedRev(version.rev, latest), updatedAt: latest + 1 };
   return mergeRecords(record, { ...record, versions: [edit], replaces: [version.rev] });
 }

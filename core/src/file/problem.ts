@@ -16,11 +16,11 @@ export class RefusedFile extends Error {
 }
 
 /** Lists count from 1 here, as a thank-you's `position` does. */
-function fieldName(path: PropertyKey[]): string {
+export function fieldName(path: PropertyKey[]): string {
   return path.map((step) => (typeof step === 'number' ? step + 1 : String(step))).join(' › ');
 }
 
-type Place = { path?: PropertyKey[]; date?: string };
+export type Place = { path?: PropertyKey[]; date?: string };
 
 export function parseOrRefuse<T>(schema: z.ZodType<T>, value: unknown, place: Place = {}): T {
   const result = schema.safeParse(value);

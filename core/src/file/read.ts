@@ -5,7 +5,8 @@ import type { JournalRecord } from '../records/record';
 import { recordSchema } from '../records/schema';
 import { derivedRev, fingerprint } from './fingerprint';
 import { FILE_FORMAT, FILE_VERSION } from './format';
-import { parseOrRefuse, RefusedFile } from './problem';
+import { fieldName, parseOrRefuse, RefusedFile } from './problem';
+import type { Place } from './problem';
 import { fileDaySchema, fileRecordSchema, fileSchema } from './schema';
 import type { FileRecord } from './schema';
 import { dayParts, lacksParts, settingParts } from './shownParts';
@@ -39,19 +40,25 @@ function checkHeader(json: unknown): void {
 }
 
 /** Joins a record's history to its content. Null if the content was taken out of the file. */
-function restoreRecord(entry: FileRecord, part: ShownPart | undefined): unknown {
-  const replaces = [...entry.replaces];
-  const winner = { ...entry, body: part?.body ?? entry.body };
-  const versions = [winner, ...entry.others].flatMap(({ rev, updatedAt, check, body }) => {
-    if (body === undefined) return [];
-    if (body === null || fingerprint(body) === check) return [{ rev, updatedAt, body }];
-    // Edited in the file. A revision always names one content, so this is a save on top of it.
-    replaces.push(rev);
-    return [{ rev: derivedRev(rev, body), updatedAt: updatedAt + 1, body }];
+function restoreRecord(entry: FileRecord, part: ShownPart | undefined, place: Place): JournalRecord | null {
+  const { kind, key, others, replaces } = entry;
+  const body = !part || (part.isDefault && entry.body === null) ? entry.body : part.body;
+  if (body === undefined) return null;
+  const given = [{ ...entry, body }, ...others];
+  const record = parseOrRefuse(recordSchema, { kind, key, versions: given, replaces }, place);
+  // A revision always names one content, so text edited in the file is a save on top of it.
+  const edits = record.versions.filter(
+    (version, index) => version.body !== null && fingerprint(version.body) !== given[index]!.check,
+  );
+  return mergeRecords(record, {
+    ...record,
+    versions: edits.map((edit) => ({
+      rev: derivedRev(edit.rev, edit.body),
+      updatedAt: edit.updatedAt + 1,
+      body: edit.body,
+    })),
+    replaces: edits.map(({ rev }) => rev),
   });
-  return winner.body === undefined
-    ? null
-    : { kind: entry.kind, key: entry.key, versions, replaces };
 }
 
 function recordWithoutHistory({ kind, key, body, updatedAt }: ShownPart): JournalRecord {
@@ -77,19 +84,19 @@ export function readJournalFile(text: string): JournalFile {
     parts.push(...dayParts(day));
   }
 
-  const unclaimed = new Map(parts.map((part) => [nameOf(part), part]));
-  const records = new Map<string, JournalRecord>();
+  const shown = new Map(parts.map((part) => [nameOf(part), part]));
+  const listed = new Set<string>();
+  const records: JournalRecord[] = [];
   for (const [index, given] of file.records.entries()) {
     const place = { path: ['records', index] };
     const entry = parseOrRefuse(fileRecordSchema, given, place);
     const name = nameOf(entry);
-    const restored = restoreRecord(entry, unclaimed.get(name));
-    unclaimed.delete(name);
-    if (!restored) continue;
-    const record = parseOrRefuse(recordSchema, restored, place);
-    records.set(name, mergeRecords(records.get(name) ?? null, record));
+    if (listed.has(name)) throw new RefusedFile({ cause: 'invalid', field: fieldName(place.path) });
+    listed.add(name);
+    const record = restoreRecord(entry, shown.get(name), place);
+    if (record) records.push(record);
   }
 
-  const plain = [...unclaimed.values()].filter((part) => !part.isDefault);
-  return { records: [...records.values(), ...plain.map(recordWithoutHistory)], unfinished };
+  const plain = parts.filter((part) => !listed.has(nameOf(part)) && !part.isDefault);
+  return { records: [...records, ...plain.map(recordWithoutHistory)], unfinished };
 }

@@ -69,6 +69,5 @@ export const fileSchema = z.object({
 });
 
 export type FileDay = z.infer<typeof fileDaySchema>;
-export type FileVersion = z.infer<typeof versionSchema>;
 export type FileRecord = z.infer<typeof fileRecordSchema>;
 export type FileSettings = NonNullable<z.infer<typeof fileSchema>['settings']>;
