@@ -2,15 +2,18 @@ import { planImport } from '@morning/core/file/plan';
 import type { ImportPlan } from '@morning/core/file/plan';
 import type { JournalRecord } from '@morning/core/records/record';
 import { mergeIncoming, recordName } from './incoming';
-import { selectRecords } from './records';
+import { selectRecords, selectStored } from './records';
 import type { Session } from './session';
 
 const RECORDS_PER_STEP = 1_000;
 
 /** Every record. Their revisions are about to leave the device, so none stays private. */
 export async function handOutRecords(session: Session): Promise<JournalRecord[]> {
-  await session.run('UPDATE records SET private_rev = NULL WHERE private_rev IS NOT NULL');
-  return selectRecords(session, '1 ORDER BY kind, key');
+  // In the table's own order, which reads each page once.
+  const stored = await selectStored(session, '1');
+  if (stored.some(({ privateRev }) => privateRev))
+    await session.run('UPDATE records SET private_rev = NULL WHERE private_rev IS NOT NULL');
+  return stored.map(({ record }) => record);
 }
 
 export async function previewImport(

@@ -41,6 +41,11 @@ jest.mock('expo-audio', () => require('./phone').audio);
 jest.mock('expo-haptics', () => require('./phone').haptics);
 jest.mock('expo-keep-awake', () => require('./phone').keepAwake);
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-document-picker', () => require('./files').documentPicker);
 jest.mock('expo-file-system', () => require('./files').fileSystem);
 jest.mock('expo-sharing', () => require('./files').sharing);

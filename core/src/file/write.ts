@@ -79,13 +79,14 @@ function oneToALine<Item>(items: Item[], write: (item: Item) => object): string 
 }
 
 /** The whole journal as JSON. A text that `days` or `settings` shows is not repeated in `records`. */
-export function writeJournalFile(records: JournalRecord[], exportedAt: number): string {
+export function writeJournalFile(held: JournalRecord[], exportedAt: number): string {
+  const records = [...held].sort((a, b) => (a.key + a.kind < b.key + b.kind ? -1 : 1));
   const chosen = records.filter((record) => isKind(record, 'setting')).filter(bodyOf);
   const settings: Settings = {
     ...DEFAULT_SETTINGS,
     ...Object.fromEntries(chosen.map((record) => [record.key, bodyOf(record)?.value])),
   };
-  const days = assembleDays(records.filter(isDayRecord)).sort((a, b) => (a.date < b.date ? -1 : 1));
+  const days = assembleDays(records.filter(isDayRecord));
   const shown = new Set([...chosen, ...days.flatMap(shownRecords)]);
   const latitude = settings.latitudes.at(-1)?.latitude ?? null;
 
