@@ -2,7 +2,20 @@ import fc from 'fast-check';
 import { STILLNESS_MODES, WEATHER_TAGS } from '../core/src/journal/entries';
 import { mergeRecords } from '../core/src/records/merge';
 
-const AWKWARD = [' ', '\n', '\r', '"', '\\', '\0', '\ufeff', '\ud800', '\u2028', '👨‍👩‍👧', 'ї', '{{a}}'];
+const AWKWARD = [
+  ' ',
+  '\n',
+  '\r',
+  '"',
+  '\\',
+  '\0',
+  '\ufeff',
+  '\ud800',
+  '\u2028',
+  '👨‍👩‍👧',
+  'ї',
+  '{{a}}',
+];
 
 const text = fc.string({
   unit: fc.oneof(fc.constantFrom(...AWKWARD), fc.string({ unit: 'binary', maxLength: 2 })),

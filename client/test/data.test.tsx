@@ -67,7 +67,9 @@ const inCloud = async (identity) =>
   (await server.call(identity, 'POST /sync', { since: null, changes: [] })).body.changes;
 
 const backedUp = (identity) =>
-  waitFor(async () => expect(await inCloud(identity)).toContainEqual((await storedRecords()).at(-1)));
+  waitFor(async () =>
+    expect(await inCloud(identity)).toContainEqual((await storedRecords()).at(-1)),
+  );
 
 test('Exact text: identical after save, export, import and sync, and shown as text', async () => {
   const exact = '  Дякую 👨‍👩‍👧 "двічі"\n\n<b>bold</b> {{name}} $t(common.yes) \\n \0 ';

@@ -138,6 +138,9 @@ describe('a refused file', () => {
     const body = '['.repeat(50_000) + ']'.repeat(50_000);
     const record = { kind: 'muted', key: day().id, rev: 'a', updatedAt: 1, body: 'BODY' };
     const text = file([], { records: [record] }).replace('"BODY"', body);
-    expect(problemWith(text)).toMatchObject({ cause: 'invalid', field: 'records › 1 › versions › 1 › body' });
+    expect(problemWith(text)).toMatchObject({
+      cause: 'invalid',
+      field: 'records › 1 › versions › 1 › body',
+    });
   });
 });

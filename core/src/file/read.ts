@@ -40,7 +40,11 @@ function checkHeader(json: unknown): void {
 }
 
 /** Joins a record's history to its content. Null if the content was taken out of the file. */
-function restoreRecord(entry: FileRecord, part: ShownPart | undefined, place: Place): JournalRecord | null {
+function restoreRecord(
+  entry: FileRecord,
+  part: ShownPart | undefined,
+  place: Place,
+): JournalRecord | null {
   const { kind, key, others, replaces } = entry;
   const body = !part || (part.isDefault && entry.body === null) ? entry.body : part.body;
   if (body === undefined) return null;
