@@ -1,12 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { MAX_FILE_BYTES } from '@morning/core/file/format';
 import { writeJournalFile } from '@morning/core/file/write';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { start as startData } from '@/features/data/start';
 import { makeJournal } from '../../testing/makeJournal';
-import { keychain, network, signIn, withServer } from './support/account';
+import { keychain, signIn, withServer } from './support/account';
 import {
   completeMorning,
   findButton,
@@ -15,61 +12,14 @@ import {
   press,
   storedRecords,
   TODAY,
-  type,
 } from './support/app';
-import { disk } from './support/expoSqlite';
-import { cache, chooseFile, shared, sharing } from './support/files';
-import { system } from './support/notifications';
+import { backedUp, choose, exportFile, failWrites, importFile, wipe } from './support/data';
+import { cache, shared, sharing } from './support/files';
 
 const server = withServer();
 
-const MARKER = 'quokka-7319';
 const JOURNAL = makeJournal({ days: 5, end: '2027-01-05', latitude: 52.5 });
 const FILE = writeJournalFile(JOURNAL, 1);
-
-const onDisk = () =>
-  readdirSync(disk.folder)
-    .map((name) => readFileSync(join(disk.folder, name), 'latin1'))
-    .join();
-
-function failWrites() {
-  disk.before = (sql) => {
-    if (/^(INSERT|DELETE)/.test(sql)) throw new Error('database or disk is full');
-  };
-}
-
-async function exportFile() {
-  await openTab('Settings');
-  await press('Export as JSON');
-  return shared.at(-1).text;
-}
-
-async function choose(content) {
-  await openTab('Settings');
-  chooseFile(content);
-  await press('Import from JSON');
-}
-
-async function importFile(content) {
-  await choose(content);
-  await press('Import');
-  await screen.findByText('The file was imported.');
-}
-
-async function wipe() {
-  await openTab('Settings');
-  await press('Delete all local data');
-  await press('Delete');
-  await findButton('Skip');
-}
-
-const inCloud = async (identity) =>
-  (await server.call(identity, 'POST /sync', { since: null, changes: [] })).body.changes;
-
-const backedUp = (identity) =>
-  waitFor(async () =>
-    expect(await inCloud(identity)).toContainEqual((await storedRecords()).at(-1)),
-  );
 
 test('Exact text: identical after save, export, import and sync, and shown as text', async () => {
   const exact = '  Дякую 👨‍👩‍👧 "двічі"\n\n<b>bold</b> {{name}} $t(common.yes) \\n \0 ';
@@ -82,7 +32,7 @@ test('Exact text: identical after save, export, import and sync, and shown as te
   await press('Skip');
   await importFile(text);
   await signIn('exact');
-  await backedUp('exact');
+  await backedUp(server, 'exact');
   await wipe();
   await press('Skip');
   await signIn('exact');
@@ -175,80 +125,5 @@ describe('import', () => {
     await press('Import');
     await screen.findByText(/^The import could not be saved/);
     expect(await storedRecords()).toEqual([]);
-  });
-});
-
-describe('deleting', () => {
-  test('all local data leaves nothing readable, and the cloud copy as it was', async () => {
-    system.granted = true;
-    await launch({ records: JOURNAL });
-    await completeMorning({ Move: MARKER });
-    await press(/^Evening Close-out/);
-    await type('One honest line', MARKER);
-    await press('Close');
-    await signIn('wiper');
-    await press('Morning reminder', 'switch');
-    await press('Dark', 'radio');
-    await exportFile();
-    await backedUp('wiper');
-    cache.set('file:///cache/bugsnag/event/bugsnag-event-1.json', 'queued');
-    keychain.set('bugsnag-anonymous-id', 'device');
-    await AsyncStorage.setItem('another-flag', 'true');
-    const before = await inCloud('wiper');
-    expect(onDisk()).toContain(MARKER);
-    expect(system.scheduled).toHaveLength(1);
-
-    network.requests = [];
-    await wipe();
-
-    expect(onDisk()).not.toMatch(new RegExp(`${MARKER}|2027-01`));
-    expect([cache.size, keychain.size, system.scheduled.length]).toEqual([0, 0, 0]);
-    expect(await AsyncStorage.getAllKeys()).toEqual(['persist:flags']);
-    expect(JSON.parse(await AsyncStorage.getItem('persist:flags'))).toMatchObject({
-      onboarded: 'false',
-      theme: '"system"',
-      dealt: '{}',
-    });
-    expect(await inCloud('wiper')).toEqual(before);
-    await press('Skip');
-    await findButton(/^Morning Ritual.*Begin/);
-  });
-
-  test('all local data drops a draft that was still waiting to be saved', async () => {
-    await launch();
-    await press(/^Morning Ritual.*Begin/);
-    disk.before = (sql) => {
-      if (sql.startsWith('INSERT')) throw new Error('database or disk is full');
-    };
-    await type('Thank-you 1', MARKER);
-    await press('Close');
-    await wipe();
-    disk.before = null;
-    await press('Skip');
-    expect(screen.queryByText(/not saved yet/)).toBeNull();
-    expect(await storedRecords()).toEqual([]);
-  });
-
-  test('can be cancelled, and says so when it fails', async () => {
-    await launch({ records: JOURNAL });
-    await openTab('Settings');
-    await press('Delete all local data');
-    await press('Cancel');
-    await press('Delete all local data');
-    failWrites();
-    await press('Delete');
-    await screen.findByText(/^Not everything could be deleted/);
-    expect(await storedRecords()).toHaveLength(JOURNAL.length);
-  });
-
-  test('one day erases its text from the database and its log', async () => {
-    await launch();
-    await completeMorning({ Move: MARKER });
-    expect(onDisk()).toContain(MARKER);
-    await openTab('History');
-    await press(/^Wednesday 6 January 2027/);
-    await press(/^Delete/);
-    await press('Delete');
-    expect(onDisk()).not.toContain(MARKER);
   });
 });
