@@ -6,6 +6,7 @@ import {
   expectDays,
   newIdentity,
   openProvider,
+  returnToApp,
   signIn,
   signInHere,
   syncNow,
@@ -95,8 +96,8 @@ test('Acceptance 12: after deleting the account, signing in again finds no histo
   await expectDays(page, 0);
 
   // The other phone is signed out, keeps its copy, and cannot bring it back unasked.
+  await returnToApp(other);
   await openTab(other, 'Settings');
-  await button(other, 'Sync now').click();
   await expect(other.getByText(/^You were signed out/)).toBeVisible();
   await signInHere(other, identity);
   await button(other, 'Cancel sign-in').click();

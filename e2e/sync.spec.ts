@@ -6,6 +6,7 @@ import {
   expectBackedUp,
   expectDays,
   newIdentity,
+  returnToApp,
   signIn,
   syncNow,
 } from './support/account';
@@ -163,7 +164,7 @@ test('a pull leaves the field being typed in alone, and both mornings are kept',
   await syncNow(a);
 
   const pulled = b.waitForResponse('**/sync');
-  await b.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await returnToApp(b);
   expect(await (await pulled).text()).toContain('finished elsewhere');
   await b.keyboard.type('ing here', { delay: 30 });
   await expect(field(b, 'Thank-you 1')).toHaveValue('still typing here');

@@ -52,6 +52,10 @@ export async function expectBackedUp(page) {
   await expect(button(page, 'Sync now')).toBeEnabled();
 }
 
+/** What the browser tells a page that has come to the front again. */
+export const returnToApp = (page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
 export async function syncNow(page) {
   await openTab(page, 'Settings');
   await Promise.all([page.waitForResponse('**/sync'), button(page, 'Sync now').click()]);
