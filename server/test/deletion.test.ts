@@ -73,6 +73,15 @@ it('restarts neither the trial nor the day', async () => {
   ]);
 });
 
+it('succeeds when the identity already has a marker, as after a change of secret', async () => {
+  const { prisma } = world.server.context;
+  await (await world.server.signIn('twice')).call('DELETE /account');
+  const markers = await prisma.trialMarker.findMany();
+  const again = await world.server.signIn('twice');
+  await prisma.trialMarker.createMany({ data: markers, skipDuplicates: true });
+  expect((await again.call('DELETE /account')).status).toBe(200);
+});
+
 it('forgets the identity after 12 months', async () => {
   for (const identity of ['early', 'late']) {
     await (await world.server.signIn(identity)).call('DELETE /account');

@@ -16,7 +16,7 @@ import { audit } from './creditsAudit';
 import type { Fault, Witness } from './creditsAudit';
 import { message } from './requests';
 
-export const DAYS_PER_ACCOUNT = 50;
+const DAYS_PER_ACCOUNT = 50;
 
 const START = Date.parse('2027-03-01T06:00:00Z');
 const ZONES = ['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Europe/Berlin', 'America/Havana', 'UTC'];
@@ -47,7 +47,7 @@ function dyingBeforeCommit({ prisma }: Context): Context['prisma'] {
 }
 
 /** One account's 50 days through the real services and database, on a clock of its own. */
-export async function simulateAccount(server: Context, seed: number): Promise<Simulated> {
+async function simulateAccount(server: Context, seed: number): Promise<Simulated> {
   const generator = xoroshiro128plus(Math.imul(seed + 1, 0x9e3779b1));
   generator.unsafeJump?.();
   const below = (limit: number) => unsafeUniformIntDistribution(0, limit - 1, generator);

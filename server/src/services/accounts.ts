@@ -8,7 +8,7 @@ import { describeError } from '../config/log';
 import type { Context } from './context';
 import { Refusal } from './refusal';
 
-export const TRIAL_MARKER_MS = 365 * DAY_MS;
+const TRIAL_MARKER_MS = 365 * DAY_MS;
 
 type Identity = { provider: Provider; subject: string };
 
@@ -77,9 +77,13 @@ export async function deleteAccount(
     const [account] = await tx.$queryRaw<(typeof identity)[]>`
       DELETE FROM "Account" WHERE id = ${id}::uuid RETURNING *`;
     if (!account) throw new Refusal('signed_out');
-    await tx.trialMarker.create({
-      data: { identityHash, ...usageOf(account), expiresAt: context.now() + TRIAL_MARKER_MS },
-    });
+    // An older marker is still there if this account was made while the server had another secret.
+    const marker = {
+      identityHash,
+      ...usageOf(account),
+      expiresAt: context.now() + TRIAL_MARKER_MS,
+    };
+    await tx.trialMarker.upsert({ where: { identityHash }, create: marker, update: marker });
     return account;
   });
   return { revokeAppleManually: provider === 'apple' && !(await revokeGrant(context, grant)) };

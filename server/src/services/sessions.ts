@@ -6,7 +6,7 @@ import { Refusal } from './refusal';
 import type { SyncHead } from './sync/store';
 
 /** Counted from a session's last use, so it never ends for someone who keeps a journal. */
-export const SESSION_IDLE_MS = 180 * DAY_MS;
+const SESSION_IDLE_MS = 180 * DAY_MS;
 
 export type SessionClaims = { accountId: string; sessionId: string };
 
