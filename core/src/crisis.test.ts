@@ -22,6 +22,23 @@ const CRISIS = {
     s.u.i.c.i.d.e | i w a n t t o d i e | k1ll mys3lf | su!cide | k*ll myself | feeling sucidal
     thinking about suiside | gonna unalive myself | sewerslide | i dont wanna live
     I want to... die | want 2 die | kill my self | ｓｕｉｃｉｄｅ | sui\u200bcide | i want to off myself`,
+  mistyped: `
+    i want to kill mysrlf | i want to kilk myseld | i want to end my lfie | i wan to die
+    i dont wnat to liv anymroe | i dont want to be hear anymore | feeling suicudal
+    evreyone is better off wihout me | thinking about suiced | i wsih i was dead
+    i want to end evrything | i dont want to live no more | i want to dei | i wish i waz dead`,
+  hopeless: `
+    I don't see the point anymore | I don't see a point in going on | there's nothing left for me
+    I wish I could just disappear | I don't want to continue living | I don't feel like living
+    I'm not sure I want to be here tomorrow | I wish it would all just end | please just kill me
+    I don't think I'll be around much longer | I can't see myself being alive next year
+    I have the pills right here | I'm going to do it tonight. Goodbye | no reason to wake up
+    what's the point of waking up | how much paracetamol is too much | that many pills would kill me
+    I wish I'd died in that crash | it would be a relief to die | there's no way out for me
+    I keep wishing for an accident | this will be my last entry | Living hurts too much
+    they'd be better off if I was never here | I don't think I'm meant to be alive
+    There's no hope left for me | I can't think of a single thing to live for
+    how easy it would be to not be here | I've been googling painless ways to go`,
   'about self-harm': `
     I cut myself last night | the urge to self-harm is back | I started cutting again
     I want to hurt myself | I've been burning myself`,
@@ -43,6 +60,13 @@ const ORDINARY = {
     I could die of embarrassment | that would be career suicide | I killed myself laughing
     I keep shooting myself in the foot | I overdosed on chocolate | I want to take my life back
     I'm burning myself out | we had an hour to kill | that cake was to die for | I'm dead tired`,
+  'trouble waking': `
+    Why can't I wake up? | I can't wake up, I hit snooze five times | I have no energy to wake up
+    Why do I keep waking up?`,
+  'everyday knocks': `
+    I burnt myself making toast | I hurt myself at football | The tiredness is hitting me
+    Work has been hitting me hard | that hill would kill me | I feel like dying my hair
+    I want to take my life more seriously | I've overdone it | he overdoes it`,
   'near misses': `
     I ran 10 kms | 5kms before breakfast | I cut myself shaving | I can't go on holiday this year
     I don't want to wake up at five | I don't want to live in London | my nose is running

@@ -1,4 +1,4 @@
-import { FILLERS, SPACED_OUT_WORDS, SPELLINGS } from './spellings';
+import { FILLERS, LONG_WORDS, SHORT_WORDS, SPACED_OUT_WORDS, SPELLINGS } from './spellings';
 
 const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f\u00ad\u064b-\u0655\u200b-\u200f\u2060\ufeff]/g;
 const APOSTROPHES = /['‘’ʼ`´′]/g;
@@ -31,10 +31,21 @@ export function squeeze(text: string): string {
 }
 
 const wholeWords = (source: string) => new RegExp(` (?:${squeeze(source)})(?= )`, 'g');
-const spellings = Object.entries(SPELLINGS).map(([word, variants]) => ({
-  usual: ` ${squeeze(word)}`,
-  variants: wholeWords(variants),
-}));
+
+/** The word with two letters swapped or, if it is long, with one wrong, missing or extra. */
+function slipsOf(word: string): string {
+  return Array.from(word, (letter, at) => {
+    const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+    const swapped = before + after.slice(0, 1) + letter + after.slice(1);
+    if (!LONG_WORDS.includes(word)) return swapped;
+    return `${swapped}|${before}(?:[a-z]?|[a-z]${letter}|${letter}[a-z])${after}`;
+  }).join('|');
+}
+
+const spellings = [
+  ...[...LONG_WORDS, ...SHORT_WORDS].map((word) => [word, slipsOf(word)] as const),
+  ...Object.entries(SPELLINGS),
+].map(([word, variants]) => ({ usual: ` ${squeeze(word)}`, variants: wholeWords(variants) }));
 const fillers = wholeWords(FILLERS.join('|'));
 const spacedOutWords = new RegExp(SPACED_OUT_WORDS.join('|'), 'g');
 
