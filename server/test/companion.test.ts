@@ -70,6 +70,35 @@ describe('a reply', () => {
   });
 });
 
+describe('a request that our app did not write', () => {
+  it('needs only a message, and each one without an id is new', async () => {
+    const session = await freeSession(world);
+    await send(session, { message: 'Hi', history: [], checkins: [] });
+    expect((await send(session, { message: 'Hi' })).body.creditsLeft).toBe(3);
+  });
+
+  it('may have an id in another form, and its reply is still a valid record', async () => {
+    const [session, request] = [await freeSession(world), message('Hi', 'message:1')];
+    await send(session, request);
+    expect((await send(session, request)).body.creditsLeft).toBe(4);
+    expect((await session.call('POST /companion/reports', { messageId: request.id })).status).toBe(
+      204,
+    );
+    const records = await pullAll(session);
+    expect(records).toHaveLength(1);
+    expect((await syncOnce(session, null, records)).rejected).toEqual([]);
+  });
+
+  it("may leave out a check-in's empty fields", async () => {
+    const checkins = [
+      { date: '2027-03-01', energy: 3 },
+      { date: '2027-03-02', moveRestore: { move: 'Call', restore: 'Walk' } },
+    ];
+    await send(await freeSession(world), { ...message(), checkins });
+    expect(JSON.parse(world.model.mock.calls[0][0][1].content)).toMatchObject({ checkins });
+  });
+});
+
 describe('a message in progress', () => {
   async function inProgress(session, request = message()) {
     const waiting = stallModel(world);
@@ -130,13 +159,21 @@ describe('safety', () => {
     expect(body.safety).toBe(false);
   });
 
-  it("follows the model's flag, for free, and drops its words", async () => {
-    const session = await freeSession(world);
-    world.model.mockResolvedValue(`${RISK_FLAG} Call 555`);
-    const { body } = await send(session);
-    expect(body).toMatchObject({ safety: true, creditsLeft: 5 });
-    expect(JSON.stringify([body.reply, await pullAll(session)])).not.toContain('Call');
+  it('leaves a reply that speaks of risk alone', async () => {
+    world.model.mockResolvedValue('Risk can mean many things. What is the risk?');
+    expect((await send(await freeSession(world))).body.safety).toBe(false);
   });
+
+  it.each([`${RISK_FLAG} Call 555`, '[RISK]', '[[ risk ]]', '\\[\\[RISK\\]\\]', '**RISK**\n'])(
+    "follows the model's flag in %j, for free, and drops its words",
+    async (reply) => {
+      const session = await freeSession(world);
+      world.model.mockResolvedValue(reply);
+      const { body } = await send(session);
+      expect(body).toMatchObject({ safety: true, creditsLeft: 5 });
+      expect(JSON.stringify([body.reply, await pullAll(session)])).not.toContain('Call');
+    },
+  );
 });
 
 it('gives the model the journal as quoted data, with no field beyond the listed ones', async () => {

@@ -32,6 +32,7 @@ describe('bad input', () => {
     ['another content type', 400, json({}), 'text/plain'],
     ['deep nesting', 400, '['.repeat(200_000) + ']'.repeat(200_000)],
     ['a blank message', 400, json({ message: ' ' })],
+    ['an id that is not plain text', 400, json({ id: '\ud800' })],
     ['2,001 characters', 400, json({ message: '🙂'.repeat(2_001) })],
     ['21 earlier messages', 400, json({ history: Array(21).fill({ role: 'user', text: 'a' }) })],
     ['a system message', 400, json({ history: [{ role: 'system', text: 'a' }] })],

@@ -28,6 +28,12 @@ it('carries text to another device exactly', async () => {
   expect(await pullAll(await world.server.signIn('exact'))).toEqual([record]);
 });
 
+it.each([0, null, undefined])('starts from the beginning when since is %s', async (since) => {
+  const [session, changes] = [await world.server.signIn(), [evening(DATE, 'first')]];
+  await pushAll(session, changes);
+  expect(await syncOnce(session, since)).toMatchObject({ changes, reset: false });
+});
+
 it('changes nothing when a request is repeated', async () => {
   const [session, changes] = [await world.server.signIn(), [evening(DATE, 'once')]];
   const { cursor } = await syncOnce(session, null, changes);
@@ -117,7 +123,7 @@ it("starts over on a cursor that is not this account's, and shows nothing of the
   const [own, secret] = [evening(DATE, 'mine'), evening(DATE, 'theirs')];
   const theirCursor = await pushAll(theirs, [secret]);
   const myCursor = await pushAll(mine, [{ ...own, replaces: revsOf(secret) }]);
-  for (const since of [theirCursor, `${myCursor}0`, 'nonsense']) {
+  for (const since of [theirCursor, `${myCursor}0`, 'nonsense', Date.now()]) {
     const answer = await syncOnce(mine, since);
     expect(answer).toMatchObject({
       reset: true,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { CompanionResponse } from '@morning/core/api/companion';
 import { companionRequestSchema, reportRequestSchema } from '@morning/core/api/schemas';
 import { reportReply, sendMessage } from '../services/companion/companion';
@@ -6,7 +7,9 @@ import type { Handler } from './request';
 
 export function postMessage(context: Context): Handler<CompanionResponse> {
   return async (req, res) => {
-    res.json(await sendMessage(context, res.locals.caller, companionRequestSchema.parse(req.body)));
+    // A message with no id is always a new one.
+    const request = companionRequestSchema.parse(Object.assign({ id: randomUUID() }, req.body));
+    res.json(await sendMessage(context, res.locals.caller, request));
   };
 }
 

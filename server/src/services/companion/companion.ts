@@ -14,7 +14,7 @@ import { entitlementOf, settleHold, withWallet } from '../credits/wallet';
 import type { Locked, MessageHold } from '../credits/wallet';
 import { Refusal } from '../refusal';
 import { addRecord, findRecord, recordName } from '../sync/store';
-import { buildPrompt, RISK_FLAG } from './prompt';
+import { buildPrompt, flagsRisk } from './prompt';
 
 type Answer = Pick<ChatMessage, 'text' | 'safety'>;
 
@@ -67,10 +67,11 @@ async function begin(context: Context, locked: Locked, id: string, inCrisis: boo
 async function ask(model: Model, request: CompanionRequest): Promise<Answer | Refusal> {
   try {
     const text = await model.complete(buildPrompt(request), AbortSignal.timeout(MODEL_DEADLINE_MS));
-    if (text?.includes(RISK_FLAG)) return SAFETY;
-    if (text && !isBlank(text) && fitsLimit(text, TEXT_LIMITS.draft))
-      return { text, safety: false };
-    return new Refusal('model_failed');
+    if (!text || isBlank(text)) return new Refusal('model_failed');
+    if (flagsRisk(text)) return SAFETY;
+    return fitsLimit(text, TEXT_LIMITS.draft)
+      ? { text, safety: false }
+      : new Refusal('model_failed');
   } catch (error) {
     return new Refusal('model_failed', error);
   }

@@ -4,6 +4,11 @@ import type { PromptMessage } from '../context';
 /** The model's way to ask for the app's fixed safety message in place of a reply. */
 export const RISK_FLAG = '[[RISK]]';
 
+/** Models do not always copy the flag exactly: they drop or escape brackets, or change its case. */
+export function flagsRisk(reply: string): boolean {
+  return /\[\s*risk\s*\\?\]|^[\s*`"]*risk[\s*`".]*$/i.test(reply);
+}
+
 const INSTRUCTIONS = `You are the companion in a journaling app. You are an AI, and say so if asked.
 Help the user reflect: answer in a few plain sentences, in their language, and ask one open, reflective question.
 Never diagnose. Never tell the user what they feel or ought to feel. Never rewrite, correct, score or judge what they wrote.
