@@ -7,3 +7,7 @@ export async function isJournalClaimedElsewhere(): Promise<boolean> {
 
 /** An installed app already opens offline and keeps its files. */
 export function keepAvailableOffline(): void {}
+
+export function retryLaunch(reopen: () => void): void {
+  reopen();
+}

@@ -26,3 +26,8 @@ export function keepAvailableOffline(): void {
   // Private windows may refuse a service worker, and the app works online without one.
   if (!__DEV__) navigator.serviceWorker.register('/sw.js').catch(() => {});
 }
+
+/** expo-sqlite's worker never recovers from a failed start, so only a new page can try again. */
+export function retryLaunch(): void {
+  location.reload();
+}

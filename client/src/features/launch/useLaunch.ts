@@ -3,7 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { Uniwind } from 'uniwind';
 import { FONT_FILES } from '@/config/fonts';
-import { isJournalClaimedElsewhere } from '@/device/hosting';
+import { isJournalClaimedElsewhere, retryLaunch } from '@/device/hosting';
 import type { ReadFailure } from '@/features/journal/journalApi';
 import { useAppSelector } from '@/features/store/hooks';
 import { useToday } from '@/features/today/useToday';
@@ -41,5 +41,5 @@ export function useLaunch(): Launch {
     if (state !== 'loading') hide();
   }, [state]);
 
-  return { state, retry: today.refetch };
+  return { state, retry: () => retryLaunch(today.refetch) };
 }

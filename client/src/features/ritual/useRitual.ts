@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { morningSchema } from '@morning/core/journal/schemas';
 import type { Morning } from '@morning/core/journal/schemas';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { get } from 'react-hook-form';
 import type { FieldErrors, FieldPath } from 'react-hook-form';
@@ -29,6 +30,7 @@ function release(): void {
 }
 
 export function useRitual(ritual: Ritual): RitualFlow {
+  const navigation = useNavigation();
   const [place, setPlace] = useState(ritual.place);
   const [toFocus, setToFocus] = useState<{ name: FieldPath<Morning> }>();
   const draftForm = useDraftForm(ritual.draft, resolver, showFirstProblem);
@@ -56,6 +58,11 @@ export function useRitual(ritual: Ritual): RitualFlow {
       return setToFocus({ name });
     }
   }
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', stillness.pause),
+    [navigation, stillness.pause],
+  );
 
   useEffect(() => {
     if (toFocus) form.setFocus(toFocus.name);
