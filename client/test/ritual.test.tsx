@@ -75,7 +75,10 @@ if (Platform.OS === 'android') {
       handlers.unshift(handler);
       return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
     });
-    const pressBack = () => act(async () => handlers.some((handler) => handler())).then(settle);
+    async function pressBack() {
+      act(() => void handlers.some((handler) => handler()));
+      await settle();
+    }
     await launch();
     await press(/^Morning Ritual/);
     await press('Next');
