@@ -40,6 +40,9 @@
         outline: 2px solid var(--color-leaf);
         outline-offset: 2px;
       }
+      h1:focus-visible {
+        outline: none;
+      }
       textarea:focus-visible,
       input:focus-visible {
         outline-offset: -2px;

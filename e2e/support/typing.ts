@@ -3,7 +3,8 @@ import { field } from './app';
 /** Runs in the page. React reports each commit to this hook, in production builds too. */
 export function watchRenders() {
   const PERFORMED_WORK = 1;
-  const firstElement = (fiber) => (!fiber || fiber.stateNode instanceof Element ? fiber?.stateNode : firstElement(fiber.child));
+  const firstElement = (fiber) =>
+    !fiber || fiber.stateNode instanceof Element ? fiber?.stateNode : firstElement(fiber.child);
 
   function collect(fiber) {
     if (fiber.flags & PERFORMED_WORK) window.rendered?.push(firstElement(fiber));
@@ -28,12 +29,16 @@ export async function typeSlowed(page, name, text) {
   await page.evaluate(() => (window.rendered = []));
 
   // Sent without waiting for the page, as a keyboard sends them.
-  await Promise.all([...text].map((key) => devtools.send('Input.dispatchKeyEvent', { type: 'char', text: key })));
+  await Promise.all(
+    [...text].map((key) => devtools.send('Input.dispatchKeyEvent', { type: 'char', text: key })),
+  );
   await page.waitForTimeout(500);
 
   await devtools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
   return input.evaluate((element) => {
-    const inside = window.rendered.filter((rendered) => element.parentElement.contains(rendered)).length;
+    const inside = window.rendered.filter((rendered) =>
+      element.parentElement.contains(rendered),
+    ).length;
     return { typed: element.value, inside, outside: window.rendered.length - inside };
   });
 }

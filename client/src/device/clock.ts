@@ -8,24 +8,37 @@ export const clock = {
   timeZone: (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone,
 };
 
+/** What the wall clock reads, as `YYYY-MM-DDTHH:mm…`. */
+function wallClock(at: number): string {
+  try {
+    const parts = new Intl.DateTimeFormat('en-US', {
+      timeZone: clock.timeZone(),
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hourCycle: 'h23',
+    }).formatToParts(at);
+    const part = (name: string): number => Number(parts.find(({ type }) => type === name)?.value);
+    return new Date(
+      Date.UTC(part('year'), part('month') - 1, part('day'), part('hour'), part('minute')),
+    ).toISOString();
+  } catch {
+    // A phone can report a zone that its own Intl refuses.
+    return new Date(at - new Date(at).getTimezoneOffset() * MINUTE_MS).toISOString();
+  }
+}
+
 /** The wall clock at an instant, with the time as `HH:mm`. */
 export function localTime(at: number = clock.now()): LocalHour & { time: string } {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone: clock.timeZone(),
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  }).formatToParts(at);
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
+  const wall = wallClock(at);
+  const hour = Number(wall.slice(11, 13));
+  const minute = Number(wall.slice(14, 16));
   return {
-    date: `${year}-${month}-${day}`,
-    hour: Number(hour),
-    time: `${hour}:${minute}`,
-    dayStartedAt: at - (at % MINUTE_MS) - Number(hour) * HOUR_MS - Number(minute) * MINUTE_MS,
+    date: wall.slice(0, 10),
+    hour,
+    time: wall.slice(11, 16),
+    dayStartedAt: at - (at % MINUTE_MS) - hour * HOUR_MS - minute * MINUTE_MS,
   };
 }

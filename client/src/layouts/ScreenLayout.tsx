@@ -7,8 +7,12 @@ import { RiseIn } from '@/components/ui/RiseIn';
 import { Text } from '@/components/ui/Text';
 import { FixedFrame, ScrollFrame } from './keyboard';
 import type { Scroller } from './keyboard.types';
+import { useTitleFocus } from './useTitleFocus';
 
 const COLUMN = 'w-full max-w-column self-center px-4';
+
+/** Lets a browser focus the title without making it a tab stop. */
+const UNTABBED = { tabIndex: -1 };
 
 export type ScreenLayoutProps = {
   title: string;
@@ -37,6 +41,7 @@ export function ScreenLayout({
   children,
 }: ScreenLayoutProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
+  const titleRef = useTitleFocus(title, Boolean(bar));
   const Frame = fixed ? FixedFrame : ScrollFrame;
   const Content = fixed ? View : RiseIn;
 
@@ -62,7 +67,9 @@ export function ScreenLayout({
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <View className="max-w-full gap-0.5">
               {eyebrow && <Text variant="label">{eyebrow}</Text>}
-              <Text variant="title">{title}</Text>
+              <Text ref={titleRef} variant="title" {...UNTABBED}>
+                {title}
+              </Text>
             </View>
             {action}
           </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { TextProps } from 'react-native';
 
@@ -28,7 +28,7 @@ const MAX_DISPLAY_SCALE = 1.4;
 
 export type Tone = keyof typeof TONES;
 
-type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone };
+type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone; ref?: Ref<NativeText> };
 
 export function Text({ variant = 'body', tone, className = '', ...props }: Props): ReactNode {
   const level = HEADING_LEVELS[variant];
