@@ -5,7 +5,11 @@ const { concurrently } = await import('concurrently');
 
 concurrently(
   [
-    { name: 'server', command: 'npm run dev -w server', env: { NODE_ENV: 'development' } },
+    {
+      name: 'server',
+      command: 'npm run dev -w server',
+      env: { NODE_ENV: 'development', WEB_URL: process.env.WEB_URL ?? 'http://localhost:8081' },
+    },
     { name: 'app', command: 'npm exec -w client -- expo start', raw: true },
   ],
   { killOthersOn: ['failure', 'success'] },
