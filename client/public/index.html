@@ -40,6 +40,9 @@
         outline: 2px solid var(--color-leaf);
         outline-offset: 2px;
       }
+      [aria-invalid='true']:focus-visible {
+        outline-color: var(--color-alert);
+      }
       h1:focus-visible {
         outline: none;
       }

@@ -1,18 +1,14 @@
 import type { Morning } from '@morning/core/journal/schemas';
-import { countCharacters, TEXT_LIMITS } from '@morning/core/text';
-import { useId, useState } from 'react';
+import { TEXT_LIMITS } from '@morning/core/text';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
-import { Text } from '@/components/ui/Text';
 import type { Lens } from '@/content/lenses';
 import { FieldHeader } from './FieldHeader';
 import { ToField } from './ToField';
-
-const COUNTER_APPEARS_AT = 450;
 
 type Props = {
   form: UseFormReturn<Morning>;
@@ -36,23 +32,12 @@ export function ThankYouField({
   onNext,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control } = form;
   const name = `thankYous.${index}.text` as const;
   const toName = `thankYous.${index}.to` as const;
   const position = index + 1;
   const [to, setTo] = useState<'closed' | 'kept' | 'asked'>(() =>
     form.getValues(toName) === '' ? 'closed' : 'kept',
   );
-
-  // A field has one description, which its counter and its errors need more than the lens does.
-  const hintId = useId();
-  const { error } = form.getFieldState(name, useFormState({ control, name }));
-  const hasRoom = useWatch({
-    control,
-    name,
-    compute: (text) => countCharacters(text) < COUNTER_APPEARS_AT,
-  });
-  const hint = lens && t('thankful.lens.hint', { lens: t(`thankful.lenses.${lens}`) });
 
   function toggleTo(): void {
     if (to === 'closed') return setTo('asked');
@@ -70,9 +55,6 @@ export function ThankYouField({
         onSwap={onSwap}
         onToggleTo={toggleTo}
       />
-      <Text id={hintId} aria-hidden className="hidden">
-        {hint}
-      </Text>
       <FormField
         form={form}
         name={name}
@@ -81,7 +63,7 @@ export function ThankYouField({
         limit={TEXT_LIMITS.thankYou}
         onFocus={onEnter}
         onNext={onNext}
-        {...(hint && hasRoom && !error && { accessibilityHint: hint, 'aria-describedby': hintId })}
+        hint={lens ? t('thankful.lens.hint', { lens: t(`thankful.lenses.${lens}`) }) : undefined}
       />
       {to !== 'closed' && (
         <ToField

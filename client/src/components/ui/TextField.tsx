@@ -19,6 +19,8 @@ export type TextFieldProps = Omit<TextInputProps, 'value' | 'onChangeText' | 'ma
   /** In code points. Text past it is kept and counted, never cut. */
   limit?: number;
   error?: string;
+  /** Read out by screen readers, unless there is an error or a counter to read. */
+  hint?: string;
   /** Makes Return move on instead of starting a new line. */
   onNext?: () => void;
   ref?: Ref<TextInput>;
@@ -32,6 +34,7 @@ export function TextField({
   onChangeText,
   limit = Infinity,
   error,
+  hint,
   onNext,
   ...props
 }: TextFieldProps): ReactNode {
@@ -67,8 +70,8 @@ export function TextField({
       <TextInput
         aria-label={label}
         aria-invalid={problem !== undefined}
-        aria-describedby={message && messageId}
-        accessibilityHint={problem}
+        aria-describedby={(message ?? hint) && messageId}
+        accessibilityHint={message ?? hint}
         multiline
         scrollEnabled={false}
         autoComplete="off"
@@ -87,6 +90,11 @@ export function TextField({
         })}
         {...props}
       />
+      {hint && !message && (
+        <Text id={messageId} aria-hidden className="hidden">
+          {hint}
+        </Text>
+      )}
       {message && (
         <Text
           id={messageId}
