@@ -11,6 +11,11 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// These settings are written into the code, so a change must not be answered from the cache.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+);
+
 module.exports = withUniwindConfig(config, {
   cssEntryFile: './src/config/theme.css',
   dtsFile: './uniwind-types.d.ts',

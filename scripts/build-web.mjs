@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { run, whenStale } from './run.mjs';
@@ -6,6 +6,7 @@ import { run, whenStale } from './run.mjs';
 const FOLDERS = ['client/src', 'client/assets', 'client/public', 'core/src'];
 const FILES = [
   'package-lock.json',
+  'client/.env',
   'client/app.json',
   'client/index.ts',
   'client/metro.config.js',
@@ -20,7 +21,7 @@ const sources = FOLDERS.flatMap((folder) =>
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 const inputs = [
   JSON.stringify(settings),
-  ...[...FILES, ...sources].flatMap((path) => [path, readFileSync(path)]),
+  ...[...FILES.filter(existsSync), ...sources].flatMap((path) => [path, readFileSync(path)]),
 ];
 
 await whenStale('client/dist/.built', inputs, async () => {

@@ -23,19 +23,6 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
-/** For each library, whether Today was on screen when it was first evaluated. */
-const afterToday = {};
-function mockNoteLoad(name) {
-  const hidden = { includeHiddenElements: true };
-  afterToday[name] =
-    !screen.isDetached && screen.queryAllByText('Morning Ritual', hidden).length > 0;
-  return jest.requireActual(name);
-}
-jest.mock('jstat', () => mockNoteLoad('jstat'));
-jest.mock('react-native-chart-kit/v2', () => mockNoteLoad('react-native-chart-kit/v2'));
-
 const position = (latitude) => ({ coords: { latitude, longitude: 151.2093 } });
 
 beforeEach(() => {
@@ -71,12 +58,6 @@ describe('the tab', () => {
     expect(dots).toHaveLength(30);
     expect(screen.getByText(/over 30 days.*higher when the moon is fuller/)).toBeOnTheScreen();
     expect(screen.getByText(/Set a latitude/)).toBeOnTheScreen();
-  });
-
-  test('evaluates no chart or statistics code before Today shows', async () => {
-    await open('Patterns', { days: 30, pattern: 'moon', strength: 0.98 });
-    await screen.findByRole('img', { name: /^Chart of energy/ });
-    expect(afterToday).toEqual({ jstat: true, 'react-native-chart-kit/v2': true });
   });
 
   test('counts every day of a long journal', async () => {

@@ -13,9 +13,6 @@ import {
 } from './support/app';
 import { disk } from './support/expoSqlite';
 
-// Settings holds the reminders' time picker, which is native.
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 const EXACT = ' Crème brûlée, 100% <b>{{name}}</b>\n👨‍👩‍👧 ';
 const WEEK_AGO = morningOf('2026-12-30', [[EXACT, 'Mum'], EXACT, EXACT]);
 const YESTERDAY = morningOf('2027-01-05', [['a lift home', 'mum '], ['jam', 'Zoë'], 'frost']);

@@ -16,9 +16,6 @@ import {
   type,
 } from './support/app';
 
-// Settings holds the reminders' time picker, which is native.
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 const openRitual = () => press(/^Morning Ritual/);
 const example = () => screen.getByTestId('example-concrete').props.children;
 const examplesOf = (lens) => THANKFUL_EXAMPLES[lens].map(({ concrete }) => concrete);

@@ -5,6 +5,7 @@ import type { LocalHour } from '@morning/core/journal/schedule';
 import { DAY_KINDS } from '@morning/core/records/record';
 import { computeStreak } from '@morning/core/streak';
 import type { Streak } from '@morning/core/streak';
+import { files } from '@/device/files';
 import { useNow } from '@/features/clock/useNow';
 import { supersede } from '@/features/drafts/autosave';
 import { fromJournal, journalApi } from '@/features/journal/journalApi';
@@ -49,6 +50,10 @@ export function useDeleteEffect(date: DateLabel): DeleteEffect | undefined {
 
 export function removeDay(date: DateLabel): Promise<boolean> {
   return tryWrite(
-    supersede(dayValueKey(date), () => journal.transaction((session) => deleteDay(session, date))),
+    supersede(dayValueKey(date), async () => {
+      // An export left in the cache holds this day's text too.
+      files.removeCopies();
+      await journal.transaction((session) => deleteDay(session, date));
+    }),
   );
 }

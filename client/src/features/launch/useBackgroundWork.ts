@@ -10,6 +10,7 @@ const WORKERS: (() => Promise<Worker>)[] = [
   () => import('@/features/sync/start'),
   () => import('@/features/companion/start'),
   () => import('@/features/patterns/start'),
+  () => import('@/features/data/start'),
 ];
 
 /** Long enough for the first screen to be drawn. */
