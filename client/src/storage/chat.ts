@@ -18,18 +18,15 @@ export type ChatCursor = Pick<Exchange, 'id' | 'createdAt'>;
 export const CHAT_END: ChatCursor = { id: '', createdAt: Number.MAX_SAFE_INTEGER };
 export const CHAT_PAGE = 20;
 
+// Spelt as in the `chat_order` index, or SQLite would not use it.
 const SENT_AT = `(data ->> '$.versions[0].body.createdAt')`;
 const IS_MESSAGE = `kind = 'chat' AND data ->> '$.versions[0].body.role' = 'user'`;
 
-async function selectMessages(
+function selectMessages(
   session: Session,
   { id, createdAt }: ChatCursor,
   count: number,
 ): Promise<JournalRecord<'chat'>[]> {
-  // Made on first use, so a journal with no chat never carries it.
-  await session.exec(
-    `CREATE INDEX IF NOT EXISTS chat_order ON records (kind, ${SENT_AT}, key) WHERE ${IS_MESSAGE}`,
-  );
   return selectRecords<'chat'>(
     session,
     `${IS_MESSAGE} AND ${SENT_AT} <= ? AND (${SENT_AT} < ? OR key < ?)

@@ -18,6 +18,8 @@ const MIGRATIONS = [
    CREATE INDEX live_records ON records (kind, live, key, energy, weather);
    CREATE INDEX outbox_records ON records (outbox) WHERE outbox IS NOT NULL;
    CREATE INDEX thank_yous ON records (key, kind, thanked, thanks) WHERE thanks IS NOT NULL;
+   CREATE INDEX chat_order ON records (kind, (data ->> '$.versions[0].body.createdAt'), key)
+     WHERE kind = 'chat' AND data ->> '$.versions[0].body.role' = 'user';
    CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
 ];
 

@@ -6,7 +6,8 @@ const server = await startTestServer({ env: JSON.parse(process.argv[2]) });
 process.on('message', async ({ action, args }) => {
   const actions = {
     advance: server.advance,
-    call: async (identity, route, body) => (await server.signIn(identity)).call(route, body),
+    call: async (identity, route, body) =>
+      (await server.signIn(identity)).call(route, body ?? undefined),
   };
   process.send({ result: await actions[action](...args) });
 });
