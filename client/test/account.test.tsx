@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { keepLocal } from '@/features/drafts/draft';
+import { UNSENT_MESSAGE_KEY } from '@/storage/localValues';
 import { makeJournal } from '../../testing/makeJournal';
 import {
   asked,
@@ -96,6 +98,15 @@ test('a 401 signs out of the cloud only, and a new account is asked about', asyn
     'DELETE /auth/session',
   ]);
   expect([keychain.size, await storedRecords()]).toEqual([0, before]);
+});
+
+test('an unsent message does not pass to the next account without the question', async () => {
+  await launch();
+  await signIn('first');
+  keepLocal(UNSENT_MESSAGE_KEY, 'only for me');
+  await press('Sign out');
+  await signInHere('second');
+  expect(await findButton('Cancel sign-in')).toBeOnTheScreen();
 });
 
 test('an answer that arrives after sign-out writes nothing', async () => {

@@ -1,5 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { makeJournal } from '../../testing/makeJournal';
@@ -14,7 +12,7 @@ import {
   type,
 } from './support/app';
 import { backedUp, exportFile, failWrites, inCloud, wipe } from './support/data';
-import { disk } from './support/expoSqlite';
+import { disk, textOnDisk } from './support/expoSqlite';
 import { cache } from './support/files';
 import { system } from './support/notifications';
 
@@ -22,11 +20,6 @@ const server = withServer();
 
 const MARKER = 'quokka-7319';
 const JOURNAL = makeJournal({ days: 5, end: '2027-01-05', latitude: 52.5 });
-
-const onDisk = () =>
-  readdirSync(disk.folder)
-    .map((name) => readFileSync(join(disk.folder, name), 'latin1'))
-    .join();
 
 test('deleting all local data leaves nothing readable, and the cloud copy as it was', async () => {
   system.granted = true;
@@ -44,12 +37,12 @@ test('deleting all local data leaves nothing readable, and the cloud copy as it 
   keychain.set('bugsnag-anonymous-id', 'device');
   await AsyncStorage.setItem('another-flag', 'true');
   const before = await inCloud(server, 'wiper');
-  expect(onDisk()).toContain(MARKER);
+  expect(textOnDisk()).toContain(MARKER);
   expect(system.scheduled).toHaveLength(1);
 
   await wipe();
 
-  expect(onDisk()).not.toMatch(new RegExp(`${MARKER}|2027-01`));
+  expect(textOnDisk()).not.toMatch(new RegExp(`${MARKER}|2027-01`));
   expect([cache.size, keychain.size, system.scheduled.length]).toEqual([0, 0, 0]);
   expect(await AsyncStorage.getAllKeys()).toEqual(['persist:flags']);
   expect(JSON.parse(await AsyncStorage.getItem('persist:flags'))).toMatchObject({
@@ -92,10 +85,10 @@ test('deleting can be cancelled, and says so when it fails', async () => {
 test('deleting one day erases its text from the database and its log', async () => {
   await launch();
   await completeMorning({ Move: MARKER });
-  expect(onDisk()).toContain(MARKER);
+  expect(textOnDisk()).toContain(MARKER);
   await openTab('History');
   await press(/^Wednesday 6 January 2027/);
   await press(/^Delete/);
   await press('Delete');
-  expect(onDisk()).not.toContain(MARKER);
+  expect(textOnDisk()).not.toContain(MARKER);
 });

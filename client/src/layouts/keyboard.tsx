@@ -38,13 +38,10 @@ export function ScrollFrame({ footer, children, scrollRef }: FrameProps): ReactN
   );
 }
 
+/** Its parent starts at the top of the window, so its own position already counts the status bar. */
 export function FixedFrame({ footer, children }: FrameProps): ReactNode {
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useSafeAreaInsets().top}
-      style={{ flex: 1 }}
-    >
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       {children}
       {footer}
     </KeyboardAvoidingView>

@@ -53,16 +53,16 @@ export async function readCompleteDates(session: Session): Promise<DateLabel[]> 
   return row?.dates?.split(',') ?? [];
 }
 
-/** Saves a finished morning and retires the draft that it grew from. Needs a transaction. */
+/** Saves a finished morning, retires its draft and returns its revision. Needs a transaction. */
 export async function finishMorning(
   session: Session,
   date: DateLabel,
   morning: Morning,
   over: { morning: string[]; draft: string[] },
-): Promise<void> {
-  await saveRecord(session, { kind: 'morning', key: date, body: morning, over: over.morning });
+): Promise<string> {
   if (over.draft.length > 0)
     await saveRecord(session, { kind: 'draft', key: date, body: null, over: over.draft });
+  return saveRecord(session, { kind: 'morning', key: date, body: morning, over: over.morning });
 }
 
 /** Erases every version of the day that this device holds. Needs a transaction. */

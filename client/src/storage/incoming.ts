@@ -1,5 +1,7 @@
 import { mergeRecords, sameState } from '@morning/core/records/merge';
-import type { JournalRecord, RecordId } from '@morning/core/records/record';
+import { isDayRecord, revsOf } from '@morning/core/records/record';
+import type { DayKind, JournalRecord, RecordId } from '@morning/core/records/record';
+import { editorKey, readLocal, removeLocal } from './localValues';
 import { putStored, selectStored } from './records';
 import type { StoredRecord } from './records';
 import type { Session } from './session';
@@ -24,12 +26,29 @@ export async function readHeld(
   return new Map(held.map((stored) => [recordName(stored.record), stored]));
 }
 
-/** Merges records from outside, and returns how many changed. Needs a transaction. */
+/**
+ * Erases what is left of writing that another device removed: the log's copy, and a half-made
+ * edit, which holds all of it. A day that was deleted and written again has another id.
+ */
+async function eraseTraces(
+  session: Session,
+  before: JournalRecord<DayKind>,
+  after: JournalRecord<DayKind>,
+): Promise<void> {
+  if (revsOf(before).some((rev) => after.replaces.includes(rev))) session.markErased();
+  const dayId = before.versions[0]?.body?.dayId;
+  if (!dayId || after.versions.some(({ body }) => body?.dayId === dayId)) return;
+  const kept = await readLocal<{ over: string[] }>(session, editorKey(before));
+  // A close-out that was begun from nothing has none of the removed words.
+  if (kept?.over.length !== 0) await removeLocal(session, editorKey(before));
+}
+
+/** Merges records from outside. Needs a transaction. */
 export async function mergeIncoming(
   session: Session,
   records: JournalRecord[],
   source: 'server' | 'file',
-): Promise<number> {
+): Promise<void> {
   const held = await readHeld(session, records);
   const changed = new Map<string, StoredRecord>();
   for (const incoming of records) {
@@ -37,6 +56,8 @@ export async function mergeIncoming(
     const before = changed.get(name) ?? held.get(name);
     const record = mergeRecords(before?.record ?? null, incoming);
     if (sameState(before?.record ?? null, record)) continue;
+    if (before && isDayRecord(before.record) && isDayRecord(record))
+      await eraseTraces(session, before.record, record);
     const backedUp = source === 'server' && sameState(mergeRecords(null, incoming), record);
     changed.set(name, {
       record,
@@ -45,5 +66,4 @@ export async function mergeIncoming(
     });
   }
   await putStored(session, [...changed.values()]);
-  return changed.size;
 }

@@ -1,4 +1,4 @@
-import { readLocal, writeLocal } from './localValues';
+import { holdsLocalWriting, readLocal, writeLocal } from './localValues';
 import { markAllWaiting } from './outbox';
 import type { Session } from './session';
 
@@ -21,11 +21,12 @@ export function writeSyncState(session: Session, state: SyncState): Promise<void
   return writeLocal(session, KEY, state);
 }
 
-/** Whether the device holds records that have belonged to an account other than this one. */
+/** Whether the device holds writing that has belonged to an account other than this one. */
 export async function holdsOthersJournal(session: Session, userId: string): Promise<boolean> {
   const { owner } = await readSyncState(session);
   if (owner === null || owner === userId) return false;
-  return (await session.all('SELECT 1 FROM records LIMIT 1')).length > 0;
+  const records = await session.all('SELECT 1 FROM records LIMIT 1');
+  return records.length > 0 || holdsLocalWriting(session);
 }
 
 /** Makes the journal this account's. A new owner gets a full exchange. Needs a transaction. */

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -14,6 +14,12 @@ export function insertBlankDisk() {
     before: null,
   });
 }
+
+/** The database and its log, as someone with the phone's files could read them. */
+export const textOnDisk = () =>
+  readdirSync(disk.folder)
+    .map((name) => readFileSync(join(disk.folder, name), 'latin1'))
+    .join();
 
 export const removeDisk = () => rmSync(disk.folder, { recursive: true, force: true });
 

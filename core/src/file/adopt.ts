@@ -1,8 +1,7 @@
 import { mergeRecords } from '../records/merge';
-import { bodyOf, revsOf } from '../records/record';
+import { bodyOf, isDayRecord, revsOf } from '../records/record';
 import type { JournalRecord, RecordId } from '../records/record';
 import { derivedRev, fingerprint, isDerivedRev } from './fingerprint';
-import { isDayRecord } from './format';
 
 export type HeldLookup = (id: RecordId) => JournalRecord | null;
 

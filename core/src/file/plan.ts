@@ -1,9 +1,8 @@
 import { mergeRecords, sameState } from '../records/merge';
-import { bodyOf, DAY_KINDS } from '../records/record';
+import { bodyOf, DAY_KINDS, isDayRecord } from '../records/record';
 import type { JournalRecord } from '../records/record';
 import { adoptRecord } from './adopt';
 import type { HeldLookup } from './adopt';
-import { isDayRecord } from './format';
 
 export const IMPORT_EFFECTS = [
   'added',

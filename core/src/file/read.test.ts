@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { assembleDays } from '../journal/day';
-import { isDayRecord } from './format';
+import { isDayRecord } from '../records/record';
 import { readJournalFile } from './read';
 
 const DATE = '2026-03-14';

@@ -3,10 +3,10 @@ import type { Day } from '../journal/day';
 import type { Settings } from '../journal/schemas';
 import { DEFAULT_SETTINGS } from '../journal/settings';
 import { dayFactors } from '../patterns/factors';
-import { bodyOf, isKind } from '../records/record';
+import { bodyOf, isDayRecord, isKind } from '../records/record';
 import type { JournalRecord, Version } from '../records/record';
 import { fingerprint } from './fingerprint';
-import { FILE_FORMAT, FILE_VERSION, isDayRecord } from './format';
+import { FILE_FORMAT, FILE_VERSION } from './format';
 
 const rounded = (value: number): number => Math.round(value * 1000) / 1000;
 

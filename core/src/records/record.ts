@@ -42,6 +42,10 @@ export function isKind<K extends Kind>(record: JournalRecord, kind: K): record i
   return record.kind === kind;
 }
 
+export function isDayRecord(record: JournalRecord): record is JournalRecord<DayKind> {
+  return DAY_KINDS.some((kind) => kind === record.kind);
+}
+
 export function bodyOf<K extends Kind>(record: JournalRecord<K> | null): Bodies[K] | null {
   return record?.versions[0]?.body ?? null;
 }

@@ -5,7 +5,7 @@ import { shownRevs } from '@morning/core/records/record';
 import { openLocalDraft } from '@/features/drafts/draft';
 import type { Draft } from '@/features/drafts/draft';
 import { readDay } from '@/storage/days';
-import { dayValueKey } from '@/storage/localValues';
+import { editorKey } from '@/storage/localValues';
 import { saveRecord } from '@/storage/records';
 import type { Session } from '@/storage/session';
 
@@ -29,7 +29,7 @@ const BLANK: CloseOutValues = {
 export async function openCloseOut(session: Session, date: DateLabel): Promise<OpenedCloseOut> {
   const day = await readDay(session, date);
   const draft = await openLocalDraft<CloseOutValues, CloseOut>(session, {
-    key: dayValueKey(date, 'closeOut'),
+    key: editorKey({ kind: 'evening', key: date }),
     fresh: { values: day.evening ?? BLANK, over: shownRevs(day.records.evening) },
     isEdit: day.evening !== null,
     save: (writing, closeOut, over) =>

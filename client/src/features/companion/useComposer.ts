@@ -10,11 +10,10 @@ import { useAppDispatch } from '@/features/store/hooks';
 import type { AppThunk } from '@/features/store/store';
 import { addMessage, addReply } from '@/storage/chat';
 import type { Exchange } from '@/storage/chat';
+import { UNSENT_MESSAGE_KEY } from '@/storage/localValues';
 import type { Session } from '@/storage/session';
 import { attempted } from './attemptsSlice';
 import { deliver } from './deliver';
-
-const DRAFT_KEY = 'companion/draft';
 
 async function openDraft(session: Session, key: string): Promise<string> {
   return (await recallLocal<string>(session, key)) ?? '';
@@ -22,7 +21,7 @@ async function openDraft(session: Session, key: string): Promise<string> {
 
 /** What was typed and not sent. */
 export function useKeptMessage(): Query<string> {
-  return useOpened(openDraft, DRAFT_KEY);
+  return useOpened(openDraft, UNSENT_MESSAGE_KEY);
 }
 
 /** Moves the draft into the chat, all or nothing, and resolves to whether that was saved. */
@@ -34,7 +33,7 @@ function submit(text: string): AppThunk<Promise<boolean>> {
     let message: Exchange | undefined;
     dispatch(attempted({ id, attempt: 'sending' }));
     const saved = await tryWrite(
-      retireDrafts(DRAFT_KEY, async (session) => {
+      retireDrafts(UNSENT_MESSAGE_KEY, async (session) => {
         message = await addMessage(session, id, text);
         const { createdAt } = message;
         if (safety)
@@ -66,7 +65,7 @@ export function useComposer(kept: string): Composer {
 
   function change(next: string): void {
     show(next);
-    keepLocal(DRAFT_KEY, next);
+    keepLocal(UNSENT_MESSAGE_KEY, next);
   }
 
   async function send(): Promise<void> {

@@ -1,6 +1,6 @@
 const RETRY_MS = 2_000;
 
-type Unsaved = { value: unknown; write: () => Promise<unknown> };
+type Unsaved = { value?: unknown; write: () => Promise<unknown>; followsOthers?: boolean };
 
 // Outside any screen, so that a failing save goes on trying after its flow is left.
 const unsaved = new Map<string, Unsaved>();
@@ -13,28 +13,38 @@ async function flush(): Promise<void> {
   if (writing) return;
   writing = true;
   clearTimeout(retry);
-  const wasFailing = failing;
-  try {
-    while (unsaved.size > 0) {
-      const [key, entry] = unsaved.entries().next().value!;
+  // This also reaches what is added on the way. A write that fails holds up no other.
+  for (const [key, entry] of unsaved) {
+    if (entry.followsOthers && unsaved.keys().next().value !== key) continue;
+    try {
       await entry.write();
       if (unsaved.get(key) === entry) unsaved.delete(key);
+    } catch {
+      // It stays in line.
     }
-    failing = false;
-  } catch {
-    failing = true;
-    retry = setTimeout(flush, RETRY_MS);
   }
   writing = false;
+  const wasFailing = failing;
+  failing = unsaved.size > 0;
+  if (failing) retry = setTimeout(flush, RETRY_MS);
   if (failing !== wasFailing) listeners.forEach((listener) => listener());
+}
+
+function enqueue(key: string, entry: Unsaved): void {
+  // Deleting first puts it last in line, so writes keep their order.
+  unsaved.delete(key);
+  unsaved.set(key, entry);
+  void flush();
 }
 
 /** Writes now, or as soon as storage allows. A newer value for the key takes its place. */
 export function autosave(key: string, value: unknown, write: Unsaved['write']): void {
-  // Deleting first puts it last in line, so writes keep their order.
-  unsaved.delete(key);
-  unsaved.set(key, { value, write });
-  void flush();
+  enqueue(key, { value, write });
+}
+
+/** Writes once everything that is waiting now has been saved. */
+export function afterAutosave(key: string, write: Unsaved['write']): void {
+  enqueue(key, { write, followsOthers: true });
 }
 
 /** A value that is newer than what storage holds. */
@@ -43,11 +53,11 @@ export function unsavedValue<T>(key: string): T | undefined {
 }
 
 /** Runs a write that makes the drafts under a prefix obsolete. If it fails, they are kept. */
-export async function supersede(keyPrefix: string, write: () => Promise<unknown>): Promise<void> {
+export async function supersede<T>(keyPrefix: string, write: () => Promise<T>): Promise<T> {
   const obsolete = [...unsaved].filter(([key]) => key.startsWith(keyPrefix));
   obsolete.forEach(([key]) => unsaved.delete(key));
   try {
-    await write();
+    return await write();
   } catch (error) {
     obsolete
       .filter(([key]) => !unsaved.has(key))

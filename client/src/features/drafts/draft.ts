@@ -1,7 +1,8 @@
 import { journal } from '@/storage/journal';
 import { readLocal, removeLocal, writeLocal } from '@/storage/localValues';
+import { releaseDrafts } from '@/storage/records';
 import type { Session } from '@/storage/session';
-import { autosave, supersede, unsavedValue } from './autosave';
+import { afterAutosave, autosave, supersede, unsavedValue } from './autosave';
 
 /** Writing in progress, and the revisions that its writer saw. */
 export type DraftState<Values> = { values: Values; over: string[] };
@@ -14,6 +15,7 @@ export type Draft<Values, Valid> = {
   /** Changes from an earlier visit were restored. */
   resumed: boolean;
   change: (values: Values) => void;
+  /** Can be repeated: a second commit is saved over the first. */
   commit: (values: Valid) => Promise<void>;
   discard: () => Promise<void>;
 };
@@ -26,24 +28,34 @@ export async function recallLocal<T>(session: Session, key: string): Promise<T |
   return unsavedValue<T>(key) ?? readLocal<T>(session, key);
 }
 
+/** Lets unfinished mornings be backed up and shown, after their last keystroke is saved. */
+export function releaseWhenSaved(): void {
+  afterAutosave('release', () => journal.run(releaseDrafts));
+}
+
 /** Runs `write` and removes the local drafts under a prefix, all or nothing. */
-export function retireDrafts(
+export function retireDrafts<T>(
   keyPrefix: string,
-  write?: (session: Session) => Promise<unknown>,
-): Promise<void> {
+  write: (session: Session) => Promise<T>,
+): Promise<T> {
   return supersede(keyPrefix, () =>
     journal.transaction(async (session) => {
-      await write?.(session);
       await removeLocal(session, keyPrefix);
+      return write(session);
     }),
   );
+}
+
+export function discardDrafts(keyPrefix: string): Promise<void> {
+  return retireDrafts(keyPrefix, async () => {});
 }
 
 type LocalDraftOptions<Values, Valid> = {
   key: string;
   fresh: DraftState<Values>;
   isEdit: boolean;
-  save: (session: Session, values: Valid, over: string[]) => Promise<unknown>;
+  /** Resolves to the new revision. */
+  save: (session: Session, values: Valid, over: string[]) => Promise<string>;
 };
 
 /** A draft that stays on this device until it is saved. */
@@ -52,13 +64,15 @@ export async function openLocalDraft<Values, Valid>(
   { key, fresh, isEdit, save }: LocalDraftOptions<Values, Valid>,
 ): Promise<Draft<Values, Valid>> {
   const kept = await recallLocal<DraftState<Values>>(session, key);
-  const { values: initial, over } = kept ?? fresh;
+  let { over } = kept ?? fresh;
   return {
-    initial,
+    initial: (kept ?? fresh).values,
     isEdit,
     resumed: kept !== null,
     change: (values) => keepLocal(key, { values, over }),
-    commit: (values) => retireDrafts(key, (writing) => save(writing, values, over)),
-    discard: () => retireDrafts(key),
+    async commit(values) {
+      over = [await retireDrafts(key, (writing) => save(writing, values, over))];
+    },
+    discard: () => discardDrafts(key),
   };
 }

@@ -49,8 +49,10 @@ export function useDraftForm<Values extends FieldValues, Valid>(
       formState: { values: true },
       callback({ values }) {
         const next = JSON.stringify(values);
-        if (next === last || ending.current) return;
+        if (next === last) return;
         last = next;
+        // `end` sees to a change that is made while it saves.
+        if (ending.current) return;
         draft.change(JSON.parse(next));
         if (draft.isEdit) setEdited(true);
       },
@@ -63,23 +65,31 @@ export function useDraftForm<Values extends FieldValues, Valid>(
     if (ended) navigation.goBack();
   }, [ended, navigation]);
 
-  async function end(write: () => Promise<void>): Promise<void> {
+  async function end(write: () => Promise<void>, onChangedMeanwhile?: () => void): Promise<void> {
     if (ending.current) return;
     ending.current = true;
+    const before = JSON.stringify(form.getValues());
     Keyboard.dismiss();
-    if (await tryWrite(write())) return setEnded(true);
+    const written = await tryWrite(write());
+    const after = JSON.stringify(form.getValues());
+    if (written && (after === before || !onChangedMeanwhile)) return setEnded(true);
     ending.current = false;
-    draft.change(form.getValues());
+    draft.change(JSON.parse(after));
+    if (written) onChangedMeanwhile?.();
+  }
+
+  function save(): void {
+    void form.handleSubmit(
+      (values) => end(() => draft.commit(values), save),
+      (errors) => onInvalid(errors, form),
+    )();
   }
 
   function submit(): void {
     setAsking(false);
     // An untouched entry is not saved again, so its time and revision stay as they were.
-    if (draft.isEdit && !edited) return setEnded(true);
-    void form.handleSubmit(
-      (values) => end(() => draft.commit(values)),
-      (errors) => onInvalid(errors, form),
-    )();
+    if (draft.isEdit && !edited) setEnded(true);
+    else save();
   }
 
   function discard(): void {

@@ -13,6 +13,7 @@ export async function openReminder(kind: ReminderKind): Promise<void> {
   const card = cards.find(
     ({ part, state }) => part === kind && state !== 'done' && state !== 'locked',
   );
-  if (card) navigationRef.navigate(FLOWS[kind], { date: card.date });
+  // Without `pop` a flow that is open lower down would be moved up, which a native stack cannot do.
+  if (card) navigationRef.navigate(FLOWS[kind], { date: card.date }, { pop: true });
   else navigationRef.navigate('Tabs', { screen: 'Today' }, { pop: true });
 }

@@ -3,11 +3,17 @@ import { blankMorning } from '@morning/core/journal/newEntry';
 import type { Morning } from '@morning/core/journal/schemas';
 import { shownRevs } from '@morning/core/records/record';
 import { autosave, unsavedValue } from '@/features/drafts/autosave';
-import { keepLocal, openLocalDraft, recallLocal, retireDrafts } from '@/features/drafts/draft';
+import {
+  discardDrafts,
+  keepLocal,
+  openLocalDraft,
+  recallLocal,
+  retireDrafts,
+} from '@/features/drafts/draft';
 import type { Draft, DraftState } from '@/features/drafts/draft';
 import { finishMorning, readDay } from '@/storage/days';
 import { journal } from '@/storage/journal';
-import { dayValueKey } from '@/storage/localValues';
+import { editorKey } from '@/storage/localValues';
 import { saveRecord } from '@/storage/records';
 import type { Session } from '@/storage/session';
 
@@ -26,6 +32,7 @@ const START: Place = { step: 0, timerEndsAt: null };
 /** An unfinished morning is a record of its own, so that it is backed up too. */
 function syncedDraft(date: DateLabel, key: string, stored: DraftState<Morning>): Ritual['draft'] {
   const state = unsavedValue<DraftState<Morning>>(`${key}/draft`) ?? stored;
+  let finished: string[] = [];
   return {
     initial: state.values,
     isEdit: false,
@@ -45,11 +52,13 @@ function syncedDraft(date: DateLabel, key: string, stored: DraftState<Morning>):
         }),
       );
     },
-    commit: (values) =>
-      retireDrafts(key, (session) =>
-        finishMorning(session, date, values, { morning: [], draft: state.over }),
-      ),
-    discard: () => retireDrafts(key),
+    async commit(values) {
+      const rev = await retireDrafts(key, (session) =>
+        finishMorning(session, date, values, { morning: finished, draft: state.over }),
+      );
+      finished = [rev];
+    },
+    discard: () => discardDrafts(key),
   };
 }
 
@@ -59,7 +68,7 @@ export async function openRitual(session: Session, date: DateLabel): Promise<Rit
 
   if (day.morningStatus === 'done') {
     const draft = await openLocalDraft<Morning, Morning>(session, {
-      key: dayValueKey(date, 'edit'),
+      key: editorKey({ kind: 'morning', key: date }),
       fresh: { values, over: shownRevs(day.records.morning) },
       isEdit: true,
       save: (writing, morning, over) =>
@@ -68,7 +77,7 @@ export async function openRitual(session: Session, date: DateLabel): Promise<Rit
     return { date, draft, place: START, keepPlace: () => {} };
   }
 
-  const key = dayValueKey(date, 'ritual');
+  const key = editorKey({ kind: 'draft', key: date });
   return {
     date,
     draft: syncedDraft(date, key, { values, over: shownRevs(day.records.draft) }),

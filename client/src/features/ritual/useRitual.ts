@@ -6,11 +6,9 @@ import { useEffect, useState } from 'react';
 import { get } from 'react-hook-form';
 import type { FieldErrors, FieldPath } from 'react-hook-form';
 import { onBackground } from '@/device/appState';
-import { autosave } from '@/features/drafts/autosave';
+import { releaseWhenSaved } from '@/features/drafts/draft';
 import { useDraftForm } from '@/features/drafts/useDraftForm';
 import type { DraftForm } from '@/features/drafts/useDraftForm';
-import { journal } from '@/storage/journal';
-import { releaseDrafts } from '@/storage/records';
 import type { Place, Ritual } from './openRitual';
 import { STEP_FIELDS, STEPS } from './steps';
 import { stillnessControls } from './stillnessControls';
@@ -23,11 +21,6 @@ type RitualFlow = DraftForm<Morning, Morning> & {
 };
 
 const resolver = zodResolver(morningSchema);
-
-function release(): void {
-  // In the autosave line, so that it follows the last keystroke.
-  autosave('release', null, () => journal.run(releaseDrafts));
-}
 
 export function useRitual(ritual: Ritual): RitualFlow {
   const navigation = useNavigation();
@@ -69,10 +62,10 @@ export function useRitual(ritual: Ritual): RitualFlow {
   }, [form, toFocus]);
 
   useEffect(() => {
-    const stopListening = onBackground(release);
+    const stopListening = onBackground(releaseWhenSaved);
     return () => {
       stopListening();
-      release();
+      releaseWhenSaved();
     };
   }, []);
 

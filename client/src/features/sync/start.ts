@@ -1,10 +1,8 @@
 import { selectAccount } from '@/features/account/accountSlice';
 import { restoreSession } from '@/features/account/restoreSession';
 import { holdSession } from '@/features/account/session';
-import { autosave } from '@/features/drafts/autosave';
+import { releaseWhenSaved } from '@/features/drafts/draft';
 import type { AppState, AppStore } from '@/features/store/store';
-import { journal } from '@/storage/journal';
-import { releaseDrafts } from '@/storage/records';
 import { keepInSync } from './keepInSync';
 
 /** Before onboarding a sign-in can only be for deleting the account, so nothing comes down. */
@@ -24,7 +22,7 @@ export function start(store: AppStore): () => void {
   });
 
   // The app may have been killed in the middle of a ritual.
-  autosave('release', null, () => journal.run(releaseDrafts));
+  releaseWhenSaved();
   void store.dispatch(restoreSession());
 
   return () => {
