@@ -6,7 +6,6 @@ import { AccountPrompts } from '@/components/account/AccountPrompts';
 import { useColor } from '@/config/colors';
 import { navigationRef } from '@/config/navigationRef';
 import type { StackParams } from '@/config/routes';
-import { useBackgroundWork } from '@/features/launch/useBackgroundWork';
 import { useAppSelector } from '@/features/store/hooks';
 import { lateScreen } from './lateScreen';
 import { linking } from './linking';
@@ -34,7 +33,6 @@ export function AppNavigator(): ReactNode {
   const { t } = useTranslation();
   const onboarded = useAppSelector(({ flags }) => flags.onboarded);
   const background = useColor('ground');
-  useBackgroundWork();
 
   return (
     <NavigationContainer

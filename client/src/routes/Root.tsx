@@ -13,7 +13,7 @@ export function Root(): ReactNode {
   return (
     <>
       <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
-      {state === 'ready' ? (
+      {state === 'ready' || state === 'opening' ? (
         <AppNavigator />
       ) : (
         <LaunchProblemScreen problem={state} onRetry={retry} />

@@ -17,10 +17,11 @@ const WORKERS: (() => Promise<Worker>)[] = [
 const START_DELAY_MS = 100;
 
 /** Loads and starts everything that the first screen does not need. */
-export function useBackgroundWork(): void {
+export function useBackgroundWork(ready: boolean): void {
   const store = useAppStore();
 
   useEffect(() => {
+    if (!ready) return;
     const stops: (() => void)[] = [];
     let running = true;
     const timer = setTimeout(() => {
@@ -34,5 +35,5 @@ export function useBackgroundWork(): void {
       clearTimeout(timer);
       stops.forEach((stop) => stop());
     };
-  }, [store]);
+  }, [ready, store]);
 }

@@ -7,11 +7,16 @@ import { isJournalClaimedElsewhere, retryLaunch } from '@/device/hosting';
 import type { ReadFailure } from '@/features/journal/journalApi';
 import { useAppSelector } from '@/features/store/hooks';
 import { useToday } from '@/features/today/useToday';
+import { useBackgroundWork } from './useBackgroundWork';
 
 /** A reloading tab can briefly wait for its own earlier self. */
 const OTHER_TAB_CHECK_MS = 500;
 
-export type Launch = { state: 'loading' | 'ready' | 'otherTab' | ReadFailure; retry: () => void };
+/** While the journal is `opening`, the screens are already being built behind the splash. */
+export type Launch = {
+  state: 'loading' | 'opening' | 'ready' | 'otherTab' | ReadFailure;
+  retry: () => void;
+};
 
 void preventAutoHideAsync();
 
@@ -33,13 +38,15 @@ export function useLaunch(): Launch {
     return () => clearTimeout(timer);
   }, []);
 
-  const waiting = elsewhere ? 'otherTab' : 'loading';
+  const waiting = elsewhere ? 'otherTab' : 'opening';
   const opened = today.data ? 'ready' : ((today.error as ReadFailure | undefined) ?? waiting);
   const state = (fontsLoaded || fontsError) && flagsLoaded ? opened : 'loading';
 
   useEffect(() => {
-    if (state !== 'loading') hide();
+    if (state !== 'loading' && state !== 'opening') hide();
   }, [state]);
+
+  useBackgroundWork(state === 'ready');
 
   return { state, retry: () => retryLaunch(today.refetch) };
 }
