@@ -103,7 +103,12 @@ beforeEach(() => {
 export function withServer(env = {}) {
   let child;
   const answer = async () => (await once(child, 'message'))[0].result;
-  const ask = (action, ...args) => (child.send({ action, args }), answer());
+  function ask(action, ...args) {
+    child.send({ action, args });
+    const answered = answer();
+    // The app runs on meanwhile, and `waitFor` tells React to expect that.
+    return waitFor(() => answered);
+  }
 
   beforeAll(async () => {
     child = fork(join(__dirname, 'account.server.mts'), [JSON.stringify(env)], {

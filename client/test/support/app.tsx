@@ -1,8 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '@/App';
 import { clock } from '@/device/clock';
+import { supersede } from '@/features/drafts/autosave';
 import { journal } from '@/storage/journal';
 import { selectRecords } from '@/storage/records';
 import { RITUAL_STEPS } from '../../../testing/morningText';
@@ -43,7 +51,7 @@ beforeEach(async () => {
 });
 
 async function quit() {
-  if (!screen.isDetached) screen.unmount();
+  await cleanupAsync();
   await settle();
   await journal.close();
 }
@@ -51,6 +59,8 @@ async function quit() {
 afterEach(async () => {
   disk.before = null;
   await quit();
+  // A draft that is still unsaved would be retried for ever, and Jest would never exit.
+  await supersede('', async () => {});
   removeDisk();
 });
 

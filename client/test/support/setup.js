@@ -1,5 +1,7 @@
 /* global jest */
 require('react-native-gesture-handler/jestSetup');
+// app.tsx unmounts at once. The library would first let timers fire, outside `act`.
+require('@testing-library/react-native/dont-cleanup-after-each');
 
 jest.mock('expo-sqlite', () => require('./expoSqlite'));
 jest.mock('@react-native-async-storage/async-storage', () =>
