@@ -4,7 +4,6 @@ export const WEATHER_TAGS = ['sunny', 'partly_cloudy', 'overcast', 'rain', 'snow
 export const ENERGY_LEVELS = [1, 2, 3, 4, 5] as const;
 export const MAX_LATITUDE = 66;
 
-export type StillnessMode = (typeof STILLNESS_MODES)[number];
 export type Weather = (typeof WEATHER_TAGS)[number];
 export type MorningStatus = 'not_started' | 'in_progress' | 'done';
 export type EveningStatus = 'not_started' | 'done';
