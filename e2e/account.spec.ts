@@ -174,7 +174,7 @@ test("removing the device's journal first offers an export, and leaves both clou
   const changes = makeJournal({ days: 2, end: '2026-06-01' });
   await (await server.signIn(second)).call('POST /sync', { since: null, changes });
   await switchAccount(page, second);
-  await button(page, "Remove this device's journal first").click();
+  await button(page, 'Remove this device’s journal first').click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Export a copy first').click(),

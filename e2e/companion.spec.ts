@@ -3,10 +3,9 @@ import { replyRecord } from '@morning/core/chat/reply';
 import { DAY_MS, HOUR_MS } from '@morning/core/dates';
 import { signInHere } from './support/account';
 import { button, MORNING, openApp, openTab } from './support/app';
-import { setTextScale } from './support/audit';
+import { audit, setTextScale } from './support/audit';
 import {
   afterTrial,
-  auditState,
   converse,
   expect,
   loseAnswers,
@@ -28,7 +27,7 @@ test('Acceptance 9: after five messages on the free tier, input is disabled and 
   await openChat(page, backend);
   for (let left = 5; left > 0; left -= 1) {
     await expect(shown(page, `${left} of 5 credits left today`)).toBeVisible();
-    if (left === 3) await auditState(page, 'credits');
+    if (left === 3) await audit(page, 'credits');
     await converse(page, `I keep skipping the restore part, take ${6 - left}.`);
   }
   await expect(shown(page, 'No credits left today')).toBeVisible();
@@ -38,7 +37,7 @@ test('Acceptance 9: after five messages on the free tier, input is disabled and 
   await expect(button(page, 'Upgrade')).toBeVisible();
   await expect(button(page, 'Get help now')).toBeInViewport();
   expect(backend.prompts).toHaveLength(5);
-  await auditState(page, 'zero');
+  await audit(page, 'zero');
 });
 
 test('Acceptance 11: with the network dropped, a banner appears and Send is disabled', async ({
@@ -54,11 +53,11 @@ test('Acceptance 11: with the network dropped, a banner appears and Send is disa
   await expect(messageField(page)).toBeDisabled();
   await expect(messageField(page)).toHaveValue('Half a thought');
   await expect(button(page, 'Upgrade')).toBeVisible();
-  await auditState(page, 'offline');
+  await audit(page, 'offline');
 
   await button(page, 'Get help now').click();
   await expect(page.getByRole('link', { name: /988/ })).toBeVisible();
-  await auditState(page, 'help');
+  await audit(page, 'help');
   await button(page, 'Close').click();
 
   await context.setOffline(false);
@@ -79,11 +78,11 @@ test('someone who never signs in sees an explanation, and the server hears nothi
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect(button(page, 'Get help now')).toBeVisible();
   await expect(shown(page, /^An AI/)).toBeVisible();
-  await auditState(page, 'signed-out');
+  await audit(page, 'signed-out');
   await openTab(page, 'Settings');
   await button(page, 'Manage subscription').click();
   await expect(shown(page, /^Pro belongs to an account/)).toBeVisible();
-  await auditState(page, 'paywall-signed-out');
+  await audit(page, 'paywall-signed-out');
   expect(calls).toEqual([]);
 });
 
@@ -94,11 +93,11 @@ test('consent comes first, names the provider and can be withdrawn', async ({ pa
   await signInHere(page, backend.identity);
   await expect(shown(page, /sends these to a test model/)).toBeVisible();
   await expect(messageField(page)).toHaveCount(0);
-  await auditState(page, 'consent');
+  await audit(page, 'consent');
 
   await button(page, 'Agree and continue').click();
   await expect(shown(page, 'Test mode: canned replies')).toBeVisible();
-  await auditState(page, 'empty');
+  await audit(page, 'empty');
   await converse(page, 'First');
   const [request] = await Promise.all([page.waitForRequest('**/companion'), send(page, 'Second')]);
   expect(request.postDataJSON()).toMatchObject({
@@ -126,11 +125,11 @@ test('a failed message costs nothing, and Retry gets its reply', async ({ page, 
   backend.model = () => new Promise((_resolve, reject) => (fail = reject));
   await send(page, 'Why do Mondays drag?');
   await expect(shown(page, 'Waiting for a reply')).toBeVisible();
-  await auditState(page, 'sending');
+  await audit(page, 'sending');
   fail(new Error('down'));
   await expect(shown(page, 'The companion could not answer. No credit was used.')).toBeVisible();
   await expect(shown(page, '5 of 5 credits left today')).toBeVisible();
-  await auditState(page, 'failed');
+  await audit(page, 'failed');
 
   backend.model = async () => REPLY;
   await button(page, 'Retry').click();
@@ -140,7 +139,7 @@ test('a failed message costs nothing, and Retry gets its reply', async ({ page, 
   await openTab(page, 'Settings');
   await expect(shown(page, '1 credit used, 1 not charged')).toBeVisible();
   await button(page, 'Withdraw consent').scrollIntoViewIfNeeded();
-  await auditState(page, 'settings');
+  await audit(page, 'settings');
 });
 
 test('a lost reply is asked for again by id, and charged once', async ({ page, backend }) => {
@@ -210,7 +209,7 @@ test('crisis wording gets the fixed message, free and with no model', async ({ p
   await send(page, "I don't want to be alive anymore");
   await expect(shown(page, 'You can talk to someone now')).toBeInViewport();
   await expect(page.getByRole('link', { name: /116 123/ })).toBeVisible();
-  await auditState(page, 'safety');
+  await audit(page, 'safety');
   await returnToChat(page);
   await expect(shown(page, '5 of 5 credits left today')).toBeVisible();
   expect(backend.prompts).toEqual([]);
@@ -229,11 +228,40 @@ test('with large text on a small phone, a reply comes into view at its start', a
   await expect(button(page, 'Send')).toBeInViewport();
 });
 
+test('with the server out of reach, the banner says so until it is back', async ({
+  page,
+  backend,
+}) => {
+  await openChat(page, backend);
+  await page.route('**/entitlement', (route) => route.abort());
+  await returnToChat(page);
+  await expect(shown(page, 'The server is out of reach')).toBeVisible();
+  await audit(page, 'unreachable');
+  await page.unroute('**/entitlement');
+  await returnToChat(page);
+  await expect(shown(page, '14 trial days left')).toBeVisible();
+});
+
+test('a server with no model says so, and takes no message', async ({ page, backend }) => {
+  // Outside production a server always has the canned model, so its answer is changed instead.
+  await page.route('**/entitlement', async (route) => {
+    const json = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...json, companion: null } });
+  });
+  await openApp(page);
+  await openTab(page, 'Companion');
+  await signInHere(page, backend.identity);
+  await expect(shown(page, 'Companion is not available')).toBeVisible();
+  await expect(messageField(page)).toBeHidden();
+  await expect(button(page, 'Upgrade')).toBeHidden();
+  await audit(page, 'no-model');
+});
+
 test('a reply can be reported', async ({ page, backend }) => {
   await openChat(page, backend);
   await converse(page, 'Hello');
   await button(page, 'Report this reply').click();
-  await auditState(page, 'report');
+  await audit(page, 'report');
   await button(page, 'Report').click();
   await expect(shown(page, 'The reply was reported.')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { daylightHours } from '../core/src/sky';
 import { makeJournal } from '../testing/makeJournal';
 import { button, field, openApp, openTab, readStoredRecords, TODAY } from './support/app';
-import { audit, setTextScale } from './support/audit';
+import { audit } from './support/audit';
 import { closeOut } from './support/flows';
 import { expect, test } from './support/test';
 
@@ -38,7 +38,7 @@ test('Acceptance 7: ten logged days show "10 of 21" and no cards', async ({ page
   await expect(page.getByText('10 of 21')).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '10');
   await expect(page.getByRole('region')).toHaveCount(0);
-  await audit(page);
+  await audit(page, 'patterns-progress');
 });
 
 test('Acceptance 8: thirty days unrelated to the moon show no moon pattern', async ({ page }) => {
@@ -51,7 +51,7 @@ test('Acceptance 8: thirty days unrelated to the moon show no moon pattern', asy
   await moon.getByRole('button', { name: 'How this was tested' }).click();
   await expect(moon).toContainText('at least 21 days');
   await expect(moon).not.toContainText(/[ρp] [=<]|tended/);
-  await audit(page);
+  await audit(page, 'patterns-none');
 });
 
 const PLANTED = {
@@ -73,11 +73,7 @@ for (const [name, { sentence, figure }] of Object.entries(PLANTED)) {
 
     await card(page, name).getByRole('button', { name: 'How this was tested' }).click();
     await expect(card(page, name)).toContainText(figure);
-    await audit(page, 'light');
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await page.setViewportSize({ width: 320, height: 568 });
-    await setTextScale(page, 2);
-    await audit(page, 'dark, narrow, large text');
+    await audit(page, `patterns-${name}`);
   });
 }
 
@@ -162,11 +158,10 @@ test('a latitude out of range is refused, and a move keeps the earlier days', as
   await expect(field(page, 'Latitude')).toHaveValue('70');
 
   await saveLatitude(page, '33.9° S');
-  await audit(page, 'the question');
+  await audit(page, 'latitude-question');
   await button(page, 'From today').click();
   await expect(page.getByText('33.9° S from 6 January 2027')).toBeVisible();
-  await setTextScale(page, 2);
-  await audit(page, 'large text');
+  await audit(page, 'latitudes');
   expect(await storedLatitudes(page)).toEqual([
     { from: null, latitude: 52.5 },
     { from: TODAY, latitude: -33.9 },

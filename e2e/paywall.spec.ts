@@ -1,8 +1,8 @@
 import { DAY_MS } from '@morning/core/dates';
 import { button, openTab } from './support/app';
+import { audit } from './support/audit';
 import {
   afterTrial,
-  auditState,
   buy,
   converse,
   expect,
@@ -27,12 +27,12 @@ test('sign in, trial, expiry, zero credits, buy, chat', async ({ page, backend }
   await returnToChat(page);
   await expect(shown(page, '2 trial days left')).toBeVisible();
   await expect(shown(page, /^Ends 20 January at 07:3\d\. Then 5 free messages/)).toBeVisible();
-  await auditState(page, 'trial-ending');
+  await audit(page, 'trial-ending');
 
   backend.advance(2 * DAY_MS);
   await returnToChat(page);
   await expect(shown(page, /^Your trial has ended/)).toBeVisible();
-  await auditState(page, 'trial-ended');
+  await audit(page, 'trial-ended');
   for (let sent = 1; sent <= 5; sent += 1) await converse(page, `On credits ${sent}`);
   await expect(messageField(page)).toBeDisabled();
 
@@ -40,7 +40,7 @@ test('sign in, trial, expiry, zero credits, buy, chat', async ({ page, backend }
   await expect(shown(page, 'These are test purchases. No money moves.')).toBeVisible();
   await page.getByRole('radio', { name: /\$39\.99 a year/ }).click();
   await expect(shown(page, /Renews automatically at \$39\.99 every year/)).toBeVisible();
-  await auditState(page, 'paywall');
+  await audit(page, 'paywall');
   await buy(page);
 
   await expect(shown(page, PRO)).toBeVisible();
@@ -49,7 +49,7 @@ test('sign in, trial, expiry, zero credits, buy, chat', async ({ page, backend }
   backend.model = async () => 'And what now?';
   await converse(page, 'On Pro');
   await expect(shown(page, 'And what now?')).toBeVisible();
-  await auditState(page, 'pro');
+  await audit(page, 'pro');
 });
 
 test('a cancelled or failed purchase leaves the tier unchanged', async ({ page, backend }) => {
@@ -57,21 +57,21 @@ test('a cancelled or failed purchase leaves the tier unchanged', async ({ page, 
   await button(page, 'Upgrade').click();
   await button(page, 'Buy').click();
   await expect(button(page, 'Confirm test purchase')).toBeVisible();
-  await auditState(page, 'test-store');
+  await audit(page, 'test-store');
   await button(page, 'Cancel').click();
   await expect(shown(page, /^The purchase was cancelled/)).toBeInViewport();
 
   await button(page, 'Buy').click();
   await button(page, 'Simulate a failed payment').click();
   await expect(shown(page, /^The store could not complete that/)).toBeInViewport();
-  await auditState(page, 'paywall-failed');
+  await audit(page, 'paywall-failed');
   await button(page, 'Restore').click();
   await expect(shown(page, 'No active subscription was found.')).toBeVisible();
   expect(await tierOf(await backend.otherDevice())).toBe('trial');
 
   await button(page, 'Terms of use').click();
   await expect(page.getByRole('heading', { name: 'Trial and credits' })).toBeVisible();
-  await auditState(page, 'terms');
+  await audit(page, 'terms');
 });
 
 test('a purchase that never reached the server is finished at the next launch', async ({
@@ -156,7 +156,7 @@ test('with no store, or no connection, the Paywall says so', async ({ page, cont
   await button(page, 'Upgrade').click();
   await expect(shown(page, /no store is connected/)).toBeVisible();
   await expect(button(page, 'Buy')).toHaveCount(0);
-  await auditState(page, 'no-store');
+  await audit(page, 'no-store');
   await context.setOffline(true);
   await expect(shown(page, /need a connection/)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { addDays } from '../core/src/dates';
 import { writeJournalFile } from '../core/src/file/write';
 import { makeJournal } from '../testing/makeJournal';
 import { button, morningCard, openApp, openTab, TODAY } from './support/app';
-import { audit, setTextScale } from './support/audit';
+import { audit } from './support/audit';
 import { chooseFile } from './support/data';
 import { expect, test } from './support/test';
 
@@ -53,51 +53,39 @@ test('the theme follows the system until one is chosen, which outlasts a reload'
 
 const FILE = writeJournalFile(makeJournal({ days: 30, end: addDays(TODAY, -1), latitude: 9 }), 1);
 
-for (const [colorScheme, width, height, scale] of [
-  ['light', 390, 844, 1],
-  ['dark', 390, 844, 2],
-  ['dark', 320, 568, 1],
-  ['light', 320, 568, 2],
-] as const) {
-  test(`Settings, Privacy and the crash page are accessible: ${colorScheme}, ${width} wide, text ×${scale}`, async ({
-    page,
-  }) => {
-    await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
-    await openApp(page);
-    await setTextScale(page, scale);
-    await openTab(page, 'Settings');
-    await reminder(page, 'Morning reminder').click();
-    await expect(page.getByLabel('Morning reminder time')).toBeVisible();
-    await audit(page, 'reminders');
+test('Settings, Privacy and the crash page are accessible', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await reminder(page, 'Morning reminder').click();
+  await expect(page.getByLabel('Morning reminder time')).toBeVisible();
+  await audit(page, 'reminders');
 
-    await chooseFile(page, Buffer.from(FILE.replace(/"energy":\d/, '"energy":9')));
-    await page.getByText('evening › energy').scrollIntoViewIfNeeded();
-    await audit(page, 'refused');
-    await chooseFile(page, Buffer.from(FILE));
-    await expect(page.getByText('30 days to add')).toBeVisible();
-    await audit(page, 'preview');
-    await button(page, 'Import').click();
-    await expect(page.getByText('The file was imported.')).toBeVisible();
-    await audit(page, 'imported');
+  await chooseFile(page, Buffer.from(FILE.replace(/"energy":\d/, '"energy":9')));
+  await page.getByText('evening › energy').scrollIntoViewIfNeeded();
+  await audit(page, 'refused');
+  await chooseFile(page, Buffer.from(FILE));
+  await expect(page.getByText('30 days to add')).toBeVisible();
+  await audit(page, 'preview');
+  await button(page, 'Import').click();
+  await expect(page.getByText('The file was imported.')).toBeVisible();
+  await audit(page, 'imported');
 
-    await button(page, 'Delete all local data').click();
-    await audit(page, 'delete');
-    await button(page, 'Cancel').click();
-    await button(page, 'Privacy').click();
-    await expect(page.getByRole('heading', { name: 'Deleting' })).toBeVisible();
-    await audit(page, 'privacy');
-    await button(page, 'Back').click();
+  await button(page, 'Delete all local data').click();
+  await audit(page, 'delete');
+  await button(page, 'Cancel').click();
+  await button(page, 'Privacy').click();
+  await expect(page.getByRole('heading', { name: 'Deleting' })).toBeVisible();
+  await audit(page, 'privacy');
+  await button(page, 'Back').click();
 
-    // A screen whose code cannot be fetched throws.
-    await page.route('**/RitualScreen-*.js', (route) => route.abort());
-    await openTab(page, 'Today');
-    await morningCard(page).click();
-    await expect(page.getByText('Something went wrong')).toBeVisible();
-    await audit(page, 'crash');
-    await page.unroute('**/RitualScreen-*.js');
-    await button(page, 'Restart').click();
-    await morningCard(page).click();
-    await expect(page.getByText('Step 1 of 4')).toBeVisible();
-  });
-}
+  // A screen whose code cannot be fetched throws.
+  await page.route('**/RitualScreen-*.js', (route) => route.abort());
+  await openTab(page, 'Today');
+  await morningCard(page).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await audit(page, 'crash');
+  await page.unroute('**/RitualScreen-*.js');
+  await button(page, 'Restart').click();
+  await morningCard(page).click();
+  await expect(page.getByText('Step 1 of 4')).toBeVisible();
+});

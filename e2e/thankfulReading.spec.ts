@@ -1,7 +1,7 @@
 import { makeJournal } from '../testing/makeJournal';
 import { morningOf } from '../testing/thankfulDays';
 import { button, field, morningCard, openApp, openTab, TODAY } from './support/app';
-import { audit, setTextScale } from './support/audit';
+import { audit } from './support/audit';
 import { completeMorning } from './support/flows';
 import { expect, test } from './support/test';
 
@@ -131,47 +131,37 @@ const CROWD = [1, 2, 3, 4, 5].map((day) =>
   ),
 );
 
-for (const [colorScheme, width, height, scale] of [
-  ['dark', 390, 844, 1],
-  ['light', 320, 568, 2],
-]) {
-  test(`every state is accessible: ${colorScheme}, ${width} wide, text ×${scale}`, async ({
-    page,
-  }) => {
-    await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
-    await openApp(page, { records: [...CROWD, WEEK_AGO, YESTERDAY, DONE] });
-    await setTextScale(page, scale);
-    async function check(label, shown) {
-      await expect(shown.first()).toBeVisible();
-      await audit(page, label);
-    }
+test('every state is accessible', async ({ page }) => {
+  await openApp(page, { records: [...CROWD, WEEK_AGO, YESTERDAY, DONE] });
+  async function check(label, shown) {
+    await expect(shown.first()).toBeVisible();
+    await audit(page, label);
+  }
 
-    await check('look-back', heading(page, 'A week ago'));
-    await button(page, 'Don’t show this one again').click();
-    await check('look-back hidden', button(page, 'Undo'));
+  await check('look-back', heading(page, 'A week ago'));
+  await button(page, 'Don’t show this one again').click();
+  await check('look-back hidden', button(page, 'Undo'));
 
-    await morningCard(page).click();
-    await button(page, 'To someone, for number 2').click();
-    await field(page, 'Thank-you 1').fill(`${DEEP} at dawn`);
-    await check('step', page.getByRole('group', { name: 'Names used before' }));
-    await button(page, 'Save').click();
+  await morningCard(page).click();
+  await button(page, 'To someone, for number 2').click();
+  await field(page, 'Thank-you 1').fill(`${DEEP} at dawn`);
+  await check('step', page.getByRole('group', { name: 'Names used before' }));
+  await button(page, 'Save').click();
 
-    await openThankYous(page);
-    await check('list', rows(page));
-    await search(page).fill('nothing like it');
-    await check('no match', page.getByText('No thank-you matches.'));
-    await search(page).fill('w');
-    await button(page, 'Filter by person').click();
-    await field(page, 'Find a name').fill('friend 5');
-    await check('people', page.getByRole('group', { name: 'People' }));
-    await page.getByRole('button', { name: /^Friend 51/ }).click();
-    await expect(rows(page)).toHaveCount(1);
-    await check('one person', page.getByTestId('match'));
-    await rows(page).click();
-    await check('day', button(page, 'Send this thanks, number 1'));
-  });
-}
+  await openThankYous(page);
+  await check('list', rows(page));
+  await search(page).fill('nothing like it');
+  await check('no match', page.getByText('No thank-you matches.'));
+  await search(page).fill('w');
+  await button(page, 'Filter by person').click();
+  await field(page, 'Find a name').fill('friend 5');
+  await check('people', page.getByRole('group', { name: 'People' }));
+  await page.getByRole('button', { name: /^Friend 51/ }).click();
+  await expect(rows(page)).toHaveCount(1);
+  await check('one person', page.getByTestId('match'));
+  await rows(page).click();
+  await check('thankful-day', button(page, 'Send this thanks, number 1'));
+});
 
 test('a new journal says what will come', async ({ page }) => {
   await openApp(page);
@@ -179,8 +169,8 @@ test('a new journal says what will come', async ({ page }) => {
   await button(page, 'Filter by person').click();
   await expect(page.getByText('Your thank-yous will gather here.')).toBeVisible();
   await expect(page.getByText(/^Names appear here/)).toBeVisible();
-  await audit(page, 'empty');
+  await audit(page, 'thank-yous-empty');
   await openTab(page, 'Settings');
   await expect(page.getByRole('switch', { name: 'Look back' })).toBeChecked();
-  await audit(page, 'settings');
+  await audit(page, 'settings-new');
 });

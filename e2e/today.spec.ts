@@ -11,6 +11,7 @@ import {
   readStoredRecords,
   TODAY,
 } from './support/app';
+import { audit } from './support/audit';
 import { completeMorning, expectStreak } from './support/flows';
 import { expect, test } from './support/test';
 
@@ -27,6 +28,7 @@ test('Today turns over at 17:00, midnight and 03:00 without a restart', async ({
   await expect(page.getByRole('heading', { name: '7 January' })).toBeVisible();
   await expect(morningCard(page)).toHaveAccessibleName(/Wednesday 6 January, Not started/);
   await expectStreak(page, 2);
+  await audit(page, 'today-after-midnight');
 
   await page.clock.fastForward('03:00:00');
   await expect(morningCard(page)).toHaveAccessibleName(/^Morning Ritual, Not started/);
@@ -89,6 +91,7 @@ test('Failed load: a damaged database is reported and left as it was', async ({ 
   await page.goto('/');
   await button(page, 'Retry').click();
   await expect(page.getByText('Your journal could not be opened')).toBeVisible();
+  await audit(page, 'failed-load');
   expect((await readStoredFiles(page)).database.equals(damaged)).toBe(true);
 });
 
@@ -114,6 +117,7 @@ test('a second tab explains itself, and takes over when the first closes', async
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText('Open in another tab')).toBeVisible();
+  await audit(second, 'second-tab');
   await page.close();
   await expectStreak(second, 1);
 });

@@ -3,7 +3,6 @@ import { DAY_MS } from '@morning/core/dates';
 import { startTestServer } from '../../testing/server/index';
 import { signInHere } from './account';
 import { button, field, MORNING, openApp, openTab } from './app';
-import { audit, setTextScale } from './audit';
 import { test as base, expect } from './test';
 
 export { expect };
@@ -94,25 +93,4 @@ export async function buy(page) {
 export async function loseAnswers(page, path, options = {}) {
   await page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), options);
   return () => page.unroute(`**${path}`);
-}
-
-const LOOKS = [
-  { colorScheme: 'dark', width: 320, height: 568, scale: 2 },
-  { colorScheme: 'light', width: 320, height: 568, scale: 1 },
-  { colorScheme: 'dark', width: 390, height: 844, scale: 1 },
-  { colorScheme: 'light', width: 390, height: 844, scale: 1 },
-];
-
-/** Audits what is on screen in both themes, on a small phone and with large text. */
-export async function auditState(page, name) {
-  for (const { colorScheme, width, height, scale } of LOOKS) {
-    const label = `${name}-${width}-${scale}-${colorScheme}`;
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width, height });
-    await setTextScale(page, scale);
-    await expect(page.locator('html')).toHaveClass(new RegExp(colorScheme));
-    await audit(page, label);
-    if (process.env.SCREENSHOTS)
-      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${label}.png` });
-  }
 }

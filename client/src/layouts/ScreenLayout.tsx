@@ -48,7 +48,8 @@ export function ScreenLayout({
   return (
     <View
       role="main"
-      className="flex-1 bg-ground"
+      // A tab that is not showing stays in the page, where the Tab key would reach its controls.
+      className="flex-1 bg-ground web:in-aria-hidden:invisible"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       <Glow />
@@ -71,7 +72,7 @@ export function ScreenLayout({
                 {title}
               </Text>
             </View>
-            {action}
+{action && <View className="-my-1.5 max-w-full">{action}</View>}
           </View>
           {children}
         </Content>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/Icon';
+import { pressOnSpace } from '@/components/ui/spaceKey';
 import type { TabParams } from '@/config/routes';
 
 const ICONS: Record<keyof TabParams, IconName> = {
@@ -26,6 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
           const selected = index === state.index;
+          const open = (): void => navigation.navigate(name);
           return (
             <Pressable
               key={route.key}
@@ -35,10 +37,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               // As in the system's own tab bars, five labels cannot grow; a long press enlarges one.
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`common.tabs.${name}`)}
-              onPress={() => navigation.navigate(name)}
-              className="h-16 flex-1 items-center justify-center gap-1 active:bg-tint"
+              onPress={open}
+              {...pressOnSpace(open)}
+              className="h-16 flex-1 items-center justify-center gap-0.5 active:bg-tint"
             >
-              <Icon name={ICONS[name]} color={selected ? 'leaf' : 'quiet'} size={22} />
+              <View
+                className={`h-8 w-13 items-center justify-center rounded-full ${selected ? 'bg-edge' : ''}`}
+              >
+                <Icon name={ICONS[name]} color={selected ? 'leaf' : 'quiet'} size={22} />
+              </View>
               <Text
                 allowFontScaling={false}
                 className={`font-strong text-[11px] ${selected ? 'text-leaf' : 'text-quiet'}`}

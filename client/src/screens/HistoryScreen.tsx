@@ -14,7 +14,7 @@ export function HistoryScreen(): ReactNode {
   return (
     <ScreenLayout fixed title={t('common.tabs.History')}>
       <ChoiceGroup
-        layout="row"
+        layout="pair"
         label={t('thankful.views.label')}
         choices={VIEWS.map((value) => ({ value, label: t(`thankful.views.${value}`) }))}
         value={view}

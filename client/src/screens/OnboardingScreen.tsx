@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { INTRO_CARDS, IntroCard } from '@/components/onboarding/IntroCard';
 import { ReminderTimesCard } from '@/components/onboarding/ReminderTimesCard';
+import { Scene } from '@/components/onboarding/Scene';
 import { Swipe } from '@/components/onboarding/Swipe';
 import { Button } from '@/components/ui/Button';
 import { Steps } from '@/components/ui/Steps';
@@ -58,9 +59,8 @@ export function OnboardingScreen(): ReactNode {
           </View>
         }
       >
-        <Text tone="quiet" className="pb-2">
-          {t(`onboarding.cards.${page}.body`)}
-        </Text>
+        <Text tone="quiet">{t(`onboarding.cards.${page}.body`)}</Text>
+        <Scene name={page} />
         {page === 'reminders' ? (
           <ReminderTimesCard times={times} onChange={setTimes} />
         ) : (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Spinner } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
@@ -23,7 +23,9 @@ export function AccountSettings(): ReactNode {
       {account.status === 'signedOut' && (
         <>
           {account.byServer && <Notice message={t('account.sessionEnded')} />}
-          <Text tone="quiet">{t('account.invitation')}</Text>
+          <Text variant="small" tone="quiet">
+            {t('account.invitation')}
+          </Text>
           <SignInButtons />
         </>
       )}
@@ -32,10 +34,8 @@ export function AccountSettings(): ReactNode {
           <SignedInAs identity={account} />
           <BackupStatus />
           <SignOutButton />
-          <Text variant="small" tone="quiet">
-            {t('account.signOutKeeps')}
-          </Text>
-          <Button
+          <ActionRow
+            opens
             variant="danger"
             icon="trash-2"
             label={t('account.deletion.begin')}

@@ -3,7 +3,7 @@ import type { RecordId } from '@morning/core/records/record';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Passage } from '@/components/history/Passage';
-import { Button } from '@/components/ui/Button';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Notice } from '@/components/ui/Notice';
 import { localTime } from '@/device/clock';
 import { useOnline } from '@/features/account/useOnline';
@@ -52,8 +52,7 @@ export function BackupStatus(): ReactNode {
           })}
         />
       )}
-      <Button
-        variant="secondary"
+      <ActionRow
         icon="refresh-cw"
         label={t('account.backup.syncNow')}
         busy={running}

@@ -77,17 +77,13 @@ export function CloseOutFields({ form, items, onEnergyLayout }: Props): ReactNod
           />
         )}
       />
-      <Text variant="label" aria-hidden className="pt-1">
-        {t('ritual.closeOut.line')}
-      </Text>
-      <ExampleCard deck="line" pairs={EXAMPLES.line} />
       <FormField
         form={form}
         name="line"
-        header={null}
         label={t('ritual.closeOut.line')}
         limit={TEXT_LIMITS.line}
       />
+      <ExampleCard deck="line" pairs={EXAMPLES.line} />
     </>
   );
 }

@@ -14,14 +14,15 @@ type Props = {
 
 export function DoneToggle({ label, text, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const question = t('ritual.closeOut.happened', { item: label });
   return (
     <Card className="flex-row flex-wrap items-center">
       <View className="shrink grow basis-[8rem] gap-0.5">
-        <Text variant="label">{label}</Text>
+        <Text variant="label">{question}</Text>
         <Text>{text}</Text>
       </View>
       <ChoiceGroup
-        label={t('ritual.closeOut.happened', { item: label })}
+        label={question}
         choices={[
           { value: true, label: t('common.yes') },
           { value: false, label: t('common.no') },

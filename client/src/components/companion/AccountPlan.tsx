@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/features/account/useOnline';
 import { useShop } from '@/features/billing/useShop';
@@ -36,20 +36,21 @@ export function AccountPlan({ userId }: Props): ReactNode {
           {t('companion.settings.stale')}
         </Text>
       )}
-      <Button
-        variant="secondary"
-        label={t('companion.settings.manage')}
-        busy={shop.busy !== null}
-        // The Paywall says why there is no store to open.
-        onPress={online && shop.billing ? shop.manage : () => navigation.navigate('Paywall')}
-      />
-      <ShopFeedback shop={shop} />
       {online && focused && (
         <View className="gap-2 border-t border-edge pt-3">
           <Text variant="label">{t('companion.ledger.title')}</Text>
           <CreditUse />
         </View>
       )}
+      <ActionRow
+        opens
+        icon="credit-card"
+        label={t('companion.settings.manage')}
+        busy={shop.busy !== null}
+        // The Paywall says why there is no store to open.
+        onPress={online && shop.billing ? shop.manage : () => navigation.navigate('Paywall')}
+      />
+      <ShopFeedback shop={shop} />
       <ConsentSettings userId={userId} />
     </>
   );

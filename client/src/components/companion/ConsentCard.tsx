@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { Points } from './Points';
+import { Points } from '@/components/ui/Points';
 
 const SENT = [
   ['message', 'edit-3'],

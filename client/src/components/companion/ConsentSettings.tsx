@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { useConsent } from '@/features/companion/consent';
 
 type Props = { userId: string };
@@ -18,12 +16,11 @@ export function ConsentSettings({ userId }: Props): ReactNode {
   }
 
   return (
-    <View className="gap-2 border-t border-edge pt-3">
-      <Text variant="label">{t('companion.settings.consent')}</Text>
-      <Text variant="small" tone="quiet">
-        {t('companion.settings.consentGiven', { provider: data.provider })}
-      </Text>
-      <Button variant="secondary" label={t('companion.settings.withdraw')} onPress={withdraw} />
-    </View>
+    <ActionRow
+      icon="slash"
+      label={t('companion.settings.withdraw')}
+      hint={t('companion.settings.consentGiven', { provider: data.provider })}
+      onPress={withdraw}
+    />
   );
 }

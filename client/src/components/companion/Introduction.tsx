@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useOnline } from '@/features/account/useOnline';
 import { CardScroll } from './CardScroll';
-import { Points } from './Points';
+import { Points } from '@/components/ui/Points';
 
 const POINTS = [
   ['trial', 'sunrise'],

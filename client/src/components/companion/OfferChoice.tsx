@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { pressOnSpace } from '@/components/ui/spaceKey';
 import { Text } from '@/components/ui/Text';
 import type { Offer } from '@/device/billing';
 
@@ -20,6 +21,7 @@ export function OfferChoice({ offers, chosen, onChoose }: Props): ReactNode {
             role="radio"
             aria-checked={checked}
             onPress={() => onChoose(id)}
+            {...pressOnSpace(() => onChoose(id))}
             className={`flex-row items-center py-3 ${checked ? 'border-leaf' : ''}`}
           >
             <Icon name={checked ? 'check-circle' : 'circle'} color={checked ? 'leaf' : 'quiet'} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/features/account/useAccount';
@@ -21,8 +21,9 @@ export function PlanSettings(): ReactNode {
           <Text variant="small" tone="quiet">
             {t('companion.settings.signedOut')}
           </Text>
-          <Button
-            variant="secondary"
+          <ActionRow
+            opens
+            icon="credit-card"
             label={t('companion.settings.manage')}
             onPress={() => navigation.navigate('Paywall')}
           />

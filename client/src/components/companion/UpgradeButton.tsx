@@ -11,7 +11,8 @@ type Props = { entitlement: Entitlement | null };
 export function UpgradeButton({ entitlement }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (entitlement?.tier === 'pro') return null;
+  // With no companion on the server, Pro has nothing to offer.
+  if (entitlement && (entitlement.tier === 'pro' || !entitlement.companion)) return null;
   return (
     <Button
       variant={entitlement && !canSend(entitlement) ? 'primary' : 'secondary'}

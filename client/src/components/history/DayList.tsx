@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { useHistory } from '@/features/history/useHistory';
@@ -8,6 +10,7 @@ import { DayRow } from './DayRow';
 
 export function DayList(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const history = useHistory();
   return (
     <Loaded query={history}>
@@ -22,7 +25,13 @@ export function DayList(): ReactNode {
           maintainVisibleContentPosition={{ disabled: true }}
           showsVerticalScrollIndicator={false}
           ListEmptyComponent={
-            <EmptyState icon="book-open" title={t('history.empty')} body={t('history.emptyHint')} />
+            <EmptyState icon="book-open" title={t('history.empty')} body={t('history.emptyHint')}>
+              <Button
+                variant="secondary"
+                label={t('history.toToday')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+              />
+            </EmptyState>
           }
         />
       )}

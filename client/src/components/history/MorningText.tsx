@@ -2,6 +2,7 @@ import type { Morning } from '@morning/core/journal/schemas';
 import { isBlank } from '@morning/core/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { sendThanks } from '@/features/thankful/sendThanks';
 import { formatMinutesSeconds } from '@/i18n/dates';
@@ -32,8 +33,10 @@ export function MorningText({
           )}
         </Passage>
       ))}
+      {!isBlank(identity.actingAs + identity.action) && <Divider />}
       <Passage label={t('ritual.identity.actingAs')} text={identity.actingAs} />
       <Passage label={t('ritual.identity.action')} text={identity.action} />
+      {stillness && <Divider />}
       {stillness && (
         <Passage
           label={t('ritual.stillness.title')}
@@ -48,6 +51,7 @@ export function MorningText({
           )}
         />
       )}
+      {!isBlank(moveRestore.move + moveRestore.restore) && <Divider />}
       <Passage label={t('ritual.moveRestore.move')} text={moveRestore.move} />
       <Passage label={t('ritual.moveRestore.restore')} text={moveRestore.restore} />
     </>

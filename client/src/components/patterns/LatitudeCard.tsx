@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -69,23 +70,21 @@ export function LatitudeCard({ history, autoFocus }: Props): ReactNode {
           ))}
         </View>
       )}
-      <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-4">
-        <Button
-          variant="link"
-          icon="navigation"
-          label={t('patterns.latitude.locate')}
-          busy={form.locating}
-          onPress={form.locate}
+
+      <ActionRow
+        icon="navigation"
+        label={t('patterns.latitude.locate')}
+        busy={form.locating}
+        onPress={form.locate}
+      />
+      {form.current !== null && (
+        <ActionRow
+          icon="x"
+          label={t('patterns.latitude.removeInFull')}
+          onPress={() => form.ask('remove')}
         />
-        {form.current !== null && (
-          <Button
-            variant="link"
-            label={t('patterns.latitude.remove')}
-            spokenLabel={t('patterns.latitude.removeInFull')}
-            onPress={() => form.ask('remove')}
-          />
-        )}
-      </View>
+      )}
+
       <LatitudeQuestion form={form} />
     </Card>
   );

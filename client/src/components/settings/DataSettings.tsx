@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { exportJournal } from '@/features/data/exportJournal';
@@ -26,21 +26,20 @@ export function DataSettings(): ReactNode {
       <Text variant="small" tone="quiet">
         {t('settings.data.body')}
       </Text>
-      <Button
-        variant="secondary"
+      <ActionRow
         icon="share"
         label={t('settings.export.action')}
         busy={exporting}
         onPress={runExport}
       />
       <ImportJournal />
-      <DeleteLocalData />
-      <Button
-        variant="link"
+      <ActionRow
+        opens
         icon="shield"
         label={t('settings.privacy.title')}
         onPress={() => navigation.navigate('Privacy')}
       />
+      <DeleteLocalData />
     </Card>
   );
 }

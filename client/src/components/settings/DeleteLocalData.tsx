@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
@@ -21,7 +22,7 @@ export function DeleteLocalData(): ReactNode {
 
   return (
     <>
-      <Button
+      <ActionRow
         variant="danger"
         icon="trash-2"
         label={t('settings.wipe.action')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useImport } from '@/features/data/useImport';
@@ -12,8 +12,7 @@ export function ImportJournal(): ReactNode {
 
   return (
     <>
-      <Button
-        variant="secondary"
+      <ActionRow
         icon="download"
         label={t('settings.import.action')}
         busy={state.step === 'reading' || state.step === 'importing'}

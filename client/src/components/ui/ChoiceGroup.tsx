@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { pressOnSpace } from './spaceKey';
 import { Text } from './Text';
 
-const LAYOUTS = { chips: '', row: 'grow', grid: 'grow basis-[8.5rem]' };
+const LAYOUTS = { chips: '', row: 'grow', pair: 'grow basis-26 web:min-w-fit', grid: 'grow basis-[8.5rem]' };
 
 export type Choice<Value> = { value: Value; label: string; icon?: IconName };
 
@@ -31,21 +32,23 @@ export function ChoiceGroup<Value>({
       {choices.map((choice) => {
         const chosen = choice.value === value;
         const tone = chosen ? 'on-leaf' : 'text';
+        const press = (): void => (chosen ? onClear?.() : onChange(choice.value));
         return (
           <Pressable
             key={choice.label}
             role="radio"
             aria-label={choice.label}
             aria-checked={chosen}
-            onPress={() => (chosen ? onClear?.() : onChange(choice.value))}
-            className={`min-h-11 max-w-full min-w-12 flex-row items-center justify-center gap-2 rounded-control border px-3 py-1 ${
+            onPress={press}
+            {...pressOnSpace(press)}
+            className={`min-h-11 max-w-full min-w-12 flex-row items-center justify-center gap-1.5 rounded-control border px-2.5 py-1 ${
               chosen
                 ? 'border-leaf bg-leaf active:opacity-80'
                 : 'border-field-edge bg-card active:bg-tint'
             } ${LAYOUTS[layout]}`}
           >
-            {choice.icon && <Icon name={choice.icon} color={tone} size={16} />}
-            <Text variant="smallStrong" tone={tone} className="shrink">
+            {choice.icon && <Icon name={choice.icon} color={tone} size={18} />}
+            <Text variant="smallStrong" tone={tone} className="shrink text-center">
               {choice.label}
             </Text>
           </Pressable>

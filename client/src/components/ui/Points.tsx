@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import type { IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Text } from './Text';
 
 type Props = { points: { icon: IconName; title: string; detail: string }[] };
 

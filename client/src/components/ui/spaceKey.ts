@@ -1,0 +1,4 @@
+/** A phone activates every control from a keyboard by itself. */
+export function pressOnSpace(_press: () => void): object {
+  return {};
+}
