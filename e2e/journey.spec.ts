@@ -77,6 +77,14 @@ test('forty days: a missed day, an edit, a trial’s end, a flight and a new pho
     }
   }
 
+  async function openDay(day) {
+    const row = dayRows(page).filter({ hasText: new RegExp(`day ${day}$`) });
+    await expect(async () => {
+      await dayRows(page).last().scrollIntoViewIfNeeded();
+      await row.click({ timeout: 1_000 });
+    }).toPass();
+  }
+
   async function see(text) {
     await expect(shown(page, text).first()).toBeVisible();
     if (process.env.SCREENSHOTS)
@@ -119,17 +127,13 @@ test('forty days: a missed day, an edit, a trial’s end, a flight and a new pho
 
   await test.step('a week-old day can be edited, and an older one cannot', async () => {
     await openTab(page, 'History');
-    await dayRows(page)
-      .filter({ hasText: /day 4$/ })
-      .click();
+    await openDay(4);
     await button(page, 'Edit morning').click();
     await field(page, 'Thank-you 2').fill('  a Second thought ');
     await button(page, 'Save').click();
     await see('a Second thought');
     await button(page, 'Back').click();
-    await dayRows(page)
-      .filter({ hasText: /day 3$/ })
-      .click();
+    await openDay(3);
     await see('A day can be edited for 7 days');
     await expect(button(page, 'Edit morning')).toBeHidden();
     await button(page, 'Back').click();

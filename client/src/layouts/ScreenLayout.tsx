@@ -72,7 +72,7 @@ export function ScreenLayout({
                 {title}
               </Text>
             </View>
-{action && <View className="-my-1.5 max-w-full">{action}</View>}
+            {action && <View className="-my-1.5 max-w-full">{action}</View>}
           </View>
           {children}
         </Content>

@@ -5,7 +5,12 @@ import type { IconName } from './Icon';
 import { pressOnSpace } from './spaceKey';
 import { Text } from './Text';
 
-const LAYOUTS = { chips: '', row: 'grow', pair: 'grow basis-26 web:min-w-fit', grid: 'grow basis-[8.5rem]' };
+const LAYOUTS = {
+  chips: '',
+  row: 'grow',
+  pair: 'grow basis-26 web:min-w-fit',
+  grid: 'grow basis-[8.5rem]',
+};
 
 export type Choice<Value> = { value: Value; label: string; icon?: IconName };
 
