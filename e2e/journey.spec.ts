@@ -131,6 +131,7 @@ test('forty days: a missed day, an edit, a trial’s end, a flight and a new pho
     await button(page, 'Edit morning').click();
     await field(page, 'Thank-you 2').fill('  a Second thought ');
     await button(page, 'Save').click();
+    await expect(button(page, 'Edit morning')).toBeVisible();
     await see('a Second thought');
     await button(page, 'Back').click();
     await openDay(3);
@@ -198,9 +199,9 @@ test('forty days: a missed day, an edit, a trial’s end, a flight and a new pho
     await openTab(page, 'Settings');
     const { days } = JSON.parse((await exportFile(page)).buffer.toString());
     expect(days).toHaveLength(39);
-    for (const { date, morning, evening } of days) {
+    for (const { date, thankYous, evening } of days) {
       const day = dayNumber(date) - dayNumber(TODAY) + 1;
-      expect(morning.thankYous.slice(0, 2).map(({ text }) => text)).toEqual([
+      expect(thankYous.slice(0, 2).map(({ text }) => text)).toEqual([
         `the light on day ${day}`,
         day === 4 ? '  a Second thought ' : 'frost on the railings',
       ]);

@@ -116,7 +116,7 @@ test('a second tab explains itself, and takes over when the first closes', async
   await completeMorning(page);
   const second = await context.newPage();
   await second.goto('/');
-  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await expect(second.getByText('Already open in another tab')).toBeVisible();
   await audit(second, 'second-tab');
   await page.close();
   await expectStreak(second, 1);

@@ -31,6 +31,8 @@ export function layoutFaults() {
       (element.matches('textarea') && element.scrollHeight > element.clientHeight + 1);
     if (outside || (cut && !element.matches('input'))) faults.push(`clipped: ${name(element)}`);
 
+    // A one-line field may hold an icon in its padding.
+    if (element.matches('input')) continue;
     for (const other of texts.slice(index + 1)) {
       if (!layer || other.layer !== layer || element.contains(other.element)) continue;
       const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);

@@ -65,7 +65,7 @@ export function ScreenLayout({
         <Content
           className={`${COLUMN} gap-3 ${fixed ? 'flex-1' : 'grow pb-6'} ${bar ? 'pt-1' : 'pt-7'}`}
         >
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
             <View className="max-w-full gap-0.5">
               {eyebrow && <Text variant="label">{eyebrow}</Text>}
               <Text ref={titleRef} variant="title" {...UNTABBED}>

@@ -31,7 +31,7 @@ export function Dialog({ open, title, body, onDismiss, dismissLabel, children }:
     >
       <View className="flex-1 bg-scrim" style={{ paddingTop: top, paddingBottom: bottom }}>
         <ScrollView contentContainerClassName="grow items-center justify-end p-4 sm:justify-center">
-          <Card className="w-full max-w-column">
+          <Card className="w-full max-w-120">
             <Text variant="heading">{title}</Text>
             {body && <Text tone="quiet">{body}</Text>}
             {children}
