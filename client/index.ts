@@ -1,3 +1,5 @@
+// For its set-up, which a named import would put off until first use.
+import 'expo';
 import 'react-native-get-random-values';
 import './src/config/theme.css';
 import { registerRootComponent } from 'expo';

@@ -1,8 +1,10 @@
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
-import { run, whenStale } from './run.mjs';
+import { run } from './run.mjs';
 
+const STAMP_FILE = 'client/dist/.built';
 const FOLDERS = ['client/src', 'client/assets', 'client/public', 'core/src'];
 const FILES = [
   'package-lock.json',
@@ -24,7 +26,11 @@ const inputs = [
   ...[...FILES.filter(existsSync), ...sources].flatMap((path) => [path, readFileSync(path)]),
 ];
 
-await whenStale('client/dist/.built', inputs, async () => {
+const stamp = inputs
+  .reduce((hash, input) => hash.update(input), createHash('sha256'))
+  .digest('hex');
+
+if (!existsSync(STAMP_FILE) || readFileSync(STAMP_FILE, 'utf8') !== stamp) {
   run('npm exec -w client -- expo export --platform web', { NODE_ENV: 'production' });
   await generateSW({
     globDirectory: 'client/dist',
@@ -39,4 +45,5 @@ await whenStale('client/dist/.built', inputs, async () => {
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });
-});
+  writeFileSync(STAMP_FILE, stamp);
+}

@@ -1,6 +1,4 @@
 import { spawnSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
@@ -20,14 +18,4 @@ export function run(command, env = {}) {
     env: { ...process.env, ...QUIET_TOOLS, ...env },
   });
   if (status !== 0) process.exit(status ?? 1);
-}
-
-/** Does `work` unless `stampFile` shows that it was done for these same inputs. */
-export async function whenStale(stampFile, inputs, work) {
-  const hash = createHash('sha256');
-  inputs.forEach((input) => hash.update(input));
-  const stamp = hash.digest('hex');
-  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
-  await work();
-  writeFileSync(stampFile, stamp);
 }
