@@ -1,5 +1,3 @@
-// For its set-up, which a named import would put off until first use.
-import 'expo';
 import 'react-native-get-random-values';
 import './src/config/theme.css';
 import { registerRootComponent } from 'expo';
