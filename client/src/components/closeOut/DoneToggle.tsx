@@ -17,7 +17,7 @@ export function DoneToggle({ label, text, value, onChange }: Props): ReactNode {
   const question = t('ritual.closeOut.happened', { item: label });
   return (
     <Card className="flex-row flex-wrap items-center">
-      <View className="shrink grow basis-[8rem] gap-0.5">
+      <View className="shrink grow basis-[8rem] native:basis-[fontScale(128)] gap-0.5">
         <Text variant="label">{question}</Text>
         <Text>{text}</Text>
       </View>

@@ -9,7 +9,11 @@ export function PlanSummary({ words: { title, detail, note }, action }: Props): 
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View role="status" aria-live="polite" className="shrink grow basis-[8rem]">
+        <View
+          role="status"
+          aria-live="polite"
+          className="shrink grow basis-[8rem] native:basis-[fontScale(128)]"
+        >
           <Text variant="smallStrong">{title}</Text>
           <Text variant="small" tone="quiet">
             {detail}

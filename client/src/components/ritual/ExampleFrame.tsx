@@ -8,9 +8,13 @@ import type { ExamplePair } from '@/content/examples';
 
 // The columns are sized in text units, so large text stacks them.
 const SIDES = {
-  vague: { box: 'grow basis-[5.25rem]', label: 'quiet', tone: 'quiet' },
+  vague: {
+    box: 'grow basis-[5.25rem] native:basis-[fontScale(84)]',
+    label: 'quiet',
+    tone: 'quiet',
+  },
   concrete: {
-    box: 'shrink grow-[6] basis-[9rem] border-l border-edge pl-3',
+    box: 'shrink grow-[6] basis-[9rem] native:basis-[fontScale(144)] border-l border-edge pl-3',
     label: 'leaf',
     tone: 'text',
   },

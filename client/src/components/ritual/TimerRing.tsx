@@ -12,7 +12,7 @@ export function TimerRing({ share, children }: Props): ReactNode {
   const edge = useColor('edge');
   const leaf = useColor('leaf');
   return (
-    <View className="aspect-square w-[9rem] max-w-full items-center justify-center">
+    <View className="aspect-square w-[9rem] native:w-[fontScale(144)] max-w-full items-center justify-center">
       <View aria-hidden className="absolute inset-0 -rotate-90">
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Circle {...RING} stroke={edge} />

@@ -31,7 +31,7 @@ export function FieldHeader({
   const lensName = lens && t(`thankful.lenses.${lens}`);
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
-      <View className="shrink grow basis-[9rem] items-start">
+      <View className="shrink grow basis-[9rem] native:basis-[fontScale(144)] items-start">
         {lensName ? (
           <Pressable
             role="button"

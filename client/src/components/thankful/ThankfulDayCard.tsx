@@ -73,7 +73,7 @@ export function ThankfulDayCard({
           </Text>
           <Text variant="label">{formatDate(date, 'weekday').slice(0, 3)}</Text>
         </View>
-        <View className="shrink grow basis-[11rem]">
+        <View className="shrink grow basis-[11rem] native:basis-[fontScale(176)]">
           {thankYous.map((thankYou, index) => (
             // Keyed by place, so that the list can reuse the row for another day.
             <Row key={index} date={date} thankYou={thankYou} needle={needle} first={index === 0} />

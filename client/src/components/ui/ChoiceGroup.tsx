@@ -9,7 +9,7 @@ const LAYOUTS = {
   chips: '',
   row: 'grow',
   pair: 'grow basis-26 web:min-w-fit',
-  grid: 'grow basis-[8.5rem]',
+  grid: 'grow basis-[8.5rem] native:basis-[fontScale(136)]',
 };
 
 export type Choice<Value> = { value: Value; label: string; icon?: IconName };

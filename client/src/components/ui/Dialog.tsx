@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -20,6 +21,12 @@ type Props = {
 export function Dialog({ open, title, body, onDismiss, dismissLabel, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    // On iOS the keyboard would stay up, over the answers.
+    if (open && Platform.OS !== 'web') Keyboard.dismiss();
+  }, [open]);
+
   if (!open) return null;
   return (
     <Modal

@@ -6,7 +6,6 @@ import {
 } from '@morning/core/latitude';
 import type { LatitudeHistory } from '@morning/core/latitude';
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { locateLatitude } from '@/device/location';
 import type { LocationFailure } from '@/device/location.types';
 import { useNow } from '@/features/clock/useNow';
@@ -50,11 +49,7 @@ export function useLatitudeForm(history: LatitudeHistory): LatitudeForm {
   function propose(latitude: number): void {
     if (history.length === 0) void save(changeLatitude(history, latitude, null));
     else if (history.every((stay) => stay.latitude === latitude)) setTyped(null);
-    else {
-      // On iOS the keyboard would stay up, over the answers.
-      Keyboard.dismiss();
-      setQuestion(latitude);
-    }
+    else setQuestion(latitude);
   }
 
   async function locate(): Promise<void> {
