@@ -8,13 +8,18 @@ import { Text } from './Text';
 
 const CARD = 'gap-3 rounded-card border border-edge bg-card p-4';
 
+/** Today's cards override nothing, so tailwind-merge stays off the launch path. */
+function cardClass(overrides?: string): string {
+  return overrides ? twMerge(CARD, overrides) : CARD;
+}
+
 export function Card({ className, ...props }: ViewProps): ReactNode {
-  return <View className={twMerge(CARD, className)} {...props} />;
+  return <View className={cardClass(className)} {...props} />;
 }
 
 export function PressableCard({ className, ...props }: PressableProps): ReactNode {
   return (
-    <Pressable role="button" className={twMerge(CARD, 'active:bg-tint', className)} {...props} />
+    <Pressable role="button" className={`${cardClass(className)} active:bg-tint`} {...props} />
   );
 }
 
