@@ -28,4 +28,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // Each file loads the whole app. This also keeps tests in a worker when there is only one core.
+  workerIdleMemoryLimit: '2GB',
+};

@@ -3,7 +3,7 @@ import { hide } from 'expo-splash-screen';
 import { makeJournal } from '../../testing/makeJournal';
 import { launch, openTab, TODAY } from './support/app';
 
-jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 const LATE = {
   chart: /chart-kit|jstat|\/patterns\//,

@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { Uniwind } from 'uniwind';
 import { FONT_FILES } from '@/config/fonts';
@@ -17,8 +17,6 @@ export type Launch = {
   state: 'loading' | 'opening' | 'ready' | 'otherTab' | ReadFailure;
   retry: () => void;
 };
-
-void preventAutoHideAsync();
 
 /** Holds the splash until the fonts, flags and today's entry are all in hand. */
 export function useLaunch(): Launch {
