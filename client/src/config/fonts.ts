@@ -9,6 +9,3 @@ export const FONT_FILES = {
   Unbounded_600SemiBold,
   ...Feather.font,
 };
-
-/** Family names, for the props that take no class. */
-export const FONTS = { body: 'Manrope_400Regular', strong: 'Manrope_600SemiBold' } as const;

@@ -1,7 +1,5 @@
-import { DAY_KINDS } from '@morning/core/records/record';
+import { KINDS } from '@morning/core/records/record';
 import { journal } from './journal';
-
-const EVERY_KIND = [...DAY_KINDS, 'setting', 'muted', 'chat'] as const;
 
 /** Empties every table. It leaves no tombstones, so a cloud copy stays as it is. */
 export async function eraseJournal(): Promise<void> {
@@ -16,7 +14,7 @@ export async function eraseJournal(): Promise<void> {
     } finally {
       await session.exec('PRAGMA secure_delete = ON');
     }
-    EVERY_KIND.forEach(session.announce);
+    KINDS.forEach(session.announce);
   });
   await journal.run(async (session) => {
     await session.exec('VACUUM');

@@ -1,14 +1,10 @@
 import { mergeRecords, sameState } from '@morning/core/records/merge';
-import { isDayRecord, revsOf } from '@morning/core/records/record';
+import { isDayRecord, recordName, revsOf } from '@morning/core/records/record';
 import type { DayKind, JournalRecord, RecordId } from '@morning/core/records/record';
 import { editorKey, readLocal, removeLocal } from './localValues';
 import { putStored, selectStored } from './records';
 import type { StoredRecord } from './records';
 import type { Session } from './session';
-
-export function recordName({ kind, key }: RecordId): string {
-  return `${kind}/${key}`;
-}
 
 /** A condition whose one parameter is `idsAsJson`. */
 export const IS_AMONG = '(kind, key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';

@@ -1,7 +1,8 @@
 import { nextPush } from '@morning/core/api/sync';
 import { sameState } from '@morning/core/records/merge';
+import { recordName } from '@morning/core/records/record';
 import type { JournalRecord } from '@morning/core/records/record';
-import { idsAsJson, IS_AMONG, readHeld, recordName } from './incoming';
+import { idsAsJson, IS_AMONG, readHeld } from './incoming';
 import { selectRecords } from './records';
 import type { Session } from './session';
 

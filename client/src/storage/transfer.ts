@@ -1,7 +1,8 @@
 import { planImport } from '@morning/core/file/plan';
 import type { ImportPlan } from '@morning/core/file/plan';
+import { recordName } from '@morning/core/records/record';
 import type { JournalRecord } from '@morning/core/records/record';
-import { mergeIncoming, recordName } from './incoming';
+import { mergeIncoming } from './incoming';
 import { selectRecords, selectStored } from './records';
 import type { Session } from './session';
 

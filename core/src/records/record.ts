@@ -21,6 +21,8 @@ export type Kind = keyof Bodies;
 export const DAY_KINDS = ['morning', 'draft', 'evening'] as const;
 export type DayKind = (typeof DAY_KINDS)[number];
 
+export const KINDS: readonly Kind[] = [...DAY_KINDS, 'setting', 'muted', 'chat'];
+
 /** One save. A `rev` always names the same content, and a null body is a tombstone. */
 export type Version<K extends Kind = Kind> = {
   rev: string;
@@ -37,6 +39,10 @@ export type JournalRecord<K extends Kind = Kind> = RecordId<K> & {
   /** Every revision that a later save was written over, sorted. */
   replaces: string[];
 };
+
+export function recordName({ kind, key }: RecordId): string {
+  return `${kind}/${key}`;
+}
 
 export function isKind<K extends Kind>(record: JournalRecord, kind: K): record is JournalRecord<K> {
   return record.kind === kind;

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
 import { reminders } from '@/device/reminders';
+import { REMINDER_KINDS } from '@/device/reminders.types';
 import type { ReminderTimes } from '@/features/onboarding/useOnboarding';
 
 type Props = { times: ReminderTimes; onChange: (times: ReminderTimes) => void };
@@ -13,7 +14,7 @@ export function ReminderTimesCard({ times, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
-      {(['morning', 'evening'] as const).map((kind) => (
+      {REMINDER_KINDS.map((kind) => (
         <View key={kind} className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="strong" aria-hidden>
             {t(`onboarding.reminders.${kind}`)}

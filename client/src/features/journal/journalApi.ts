@@ -1,4 +1,4 @@
-import type { Kind } from '@morning/core/records/record';
+import { KINDS } from '@morning/core/records/record';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { journal } from '@/storage/journal';
 import { NewerDatabaseError } from '@/storage/migrations';
@@ -6,8 +6,6 @@ import type { Session } from '@/storage/session';
 
 /** Only the cause goes into the store: a database error can quote journal text. */
 export type ReadFailure = 'unreadable' | 'newerApp';
-
-const KINDS: Kind[] = ['morning', 'draft', 'evening', 'setting', 'muted', 'chat'];
 
 /** Features inject their queries here, tagged with the kinds of record that they read. */
 export const journalApi = createApi({

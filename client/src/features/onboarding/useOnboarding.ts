@@ -1,5 +1,6 @@
 import { SUGGESTED_REMINDERS } from '@morning/core/journal/settings';
 import { reminders } from '@/device/reminders';
+import { REMINDER_KINDS } from '@/device/reminders.types';
 import type { ReminderKind } from '@/device/reminders.types';
 import { flagsSlice } from '@/features/flags/flagsSlice';
 import { tryWrite } from '@/features/journal/tryWrite';
@@ -20,7 +21,7 @@ export function useOnboarding(): Onboarding {
     await reminders.requestPermission().catch(() => false);
     // Saving a reminder setting is what schedules it.
     const save = journal.transaction(async (session) => {
-      for (const kind of ['morning', 'evening'] as const) {
+      for (const kind of REMINDER_KINDS) {
         await saveSetting(session, `${kind}Reminder`, times[kind], {
           suggested: times[kind] === SUGGESTED_REMINDERS[kind],
         });

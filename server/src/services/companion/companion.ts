@@ -6,14 +6,14 @@ import { replyKey, replyRecord } from '@morning/core/chat/reply';
 import { canSend } from '@morning/core/credits/standing';
 import { mentionsCrisis } from '@morning/core/crisis';
 import type { ChatMessage } from '@morning/core/journal/schemas';
-import { bodyOf } from '@morning/core/records/record';
+import { bodyOf, recordName } from '@morning/core/records/record';
 import { fitsLimit, isBlank, TEXT_LIMITS } from '@morning/core/text';
 import type { Caller, Context, Model } from '../context';
 import { recheckPurchases } from '../credits/purchases';
 import { entitlementOf, settleHold, withWallet } from '../credits/wallet';
 import type { Locked, MessageHold } from '../credits/wallet';
 import { Refusal } from '../refusal';
-import { addRecord, findRecord, recordName } from '../sync/store';
+import { addRecord, findRecord } from '../sync/store';
 import { buildPrompt, flagsRisk } from './prompt';
 
 type Answer = Pick<ChatMessage, 'text' | 'safety'>;

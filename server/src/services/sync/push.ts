@@ -1,10 +1,10 @@
 import { SYNC_LIMITS } from '@morning/core/api/sync';
 import type { Rejection } from '@morning/core/api/sync';
 import { mergeRecords, sameState } from '@morning/core/records/merge';
+import { recordName } from '@morning/core/records/record';
 import type { JournalRecord } from '@morning/core/records/record';
 import { recordSchema } from '@morning/core/records/schema';
 import { Refusal } from '../refusal';
-import { recordName } from './store';
 import type { StoredRecord, SyncStore } from './store';
 
 type Change = { index: number; name: string; record: JournalRecord };

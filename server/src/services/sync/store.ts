@@ -1,5 +1,6 @@
 import { SYNC_LIMITS } from '@morning/core/api/sync';
 import { mergeRecords } from '@morning/core/records/merge';
+import { recordName } from '@morning/core/records/record';
 import type { JournalRecord, Kind, RecordId } from '@morning/core/records/record';
 import type { Pool } from 'pg';
 import type { Transaction } from '../../config/database';
@@ -17,10 +18,6 @@ export type SyncStore = {
   append(seq: number, records: StoredRecord[]): Promise<boolean>;
   pageAfter(seq: number): Promise<Page>;
 };
-
-export function recordName({ kind, key }: RecordId): string {
-  return `${kind}/${key}`;
-}
 
 const HEAD = 'SELECT epoch, seq FROM "Account" WHERE id = $1';
 
